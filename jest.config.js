@@ -9,6 +9,7 @@ const transformedPackages = [
   "@reduxjs",
   "@shopify",
   "color",
+  "p-timeout",
 ];
 
 module.exports = {

@@ -1,0 +1,11 @@
+/** Calls processBatch for each slice of items, yielding to the event loop before each. */
+export async function processInBatches<Item>(
+  items: readonly Item[],
+  batchSize: number,
+  processBatch: (batch: Item[]) => void,
+): Promise<void> {
+  for (let start = 0; start < items.length; start += batchSize) {
+    await new Promise((resolve) => setTimeout(resolve));
+    processBatch(items.slice(start, start + batchSize));
+  }
+}

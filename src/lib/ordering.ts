@@ -1,0 +1,58 @@
+import { compareNames } from "./text";
+import type { Bottle, Entry } from "./types";
+
+type Comparator<Item> = (left: Item, right: Item) => number;
+
+export function compareDescending(left: string, right: string): number {
+  if (left === right) return 0;
+  return left > right ? -1 : 1;
+}
+
+/** Journal order: tastedOn, then createdAt, then id, each descending. */
+export function compareEntries(left: Entry, right: Entry): number {
+  return (
+    compareDescending(left.tastedOn, right.tastedOn) ||
+    compareDescending(left.createdAt, right.createdAt) ||
+    compareDescending(left.id, right.id)
+  );
+}
+
+/** Cellar order: by name, finished bottles last. */
+export function compareBottles(left: Bottle, right: Bottle): number {
+  return (
+    Number(left.quantity === 0) - Number(right.quantity === 0) ||
+    compareNames(left, right)
+  );
+}
+
+/** The index at which item keeps sortedItems sorted, after any equal item. */
+export function findInsertionIndex<Item>(
+  sortedItems: readonly Item[],
+  item: Item,
+  compare: Comparator<Item>,
+): number {
+  let low = 0;
+  let high = sortedItems.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (compare(sortedItems[middle] as Item, item) <= 0) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The first count items in compare order, without sorting all of them. */
+export function takeFirstSorted<Item>(
+  items: Iterable<Item>,
+  count: number,
+  compare: Comparator<Item>,
+): Item[] {
+  const firstItems: Item[] = [];
+  for (const item of items) {
+    const lastItem = firstItems[count - 1];
+    if (lastItem !== undefined && compare(lastItem, item) <= 0) continue;
+    firstItems.splice(findInsertionIndex(firstItems, item, compare), 0, item);
+    firstItems.splice(count);
+  }
+  return firstItems;
+}

@@ -1,0 +1,76 @@
+export const SCORE_DIMENSIONS = ["nose", "palate", "finish"] as const;
+export const MAX_SCORE = 10;
+export const SCORE_STEP = 0.5;
+
+export type ScoreDimension = (typeof SCORE_DIMENSIONS)[number];
+/** null is unset; 0 is a score. */
+export type Score = number | null;
+export type Scores = Record<ScoreDimension, Score>;
+
+export const SCORE_LABELS: Record<ScoreDimension, string> = {
+  nose: "Nose",
+  palate: "Palate",
+  finish: "Finish",
+};
+
+export const UNSET_SCORES: Scores = { nose: null, palate: null, finish: null };
+
+/** Mean of the set scores, rounded half up to one decimal in integer tenths. */
+function computeRoundedMean(scores: Score[]): Score {
+  const setScores = scores.filter((score) => score !== null);
+  const count = setScores.length;
+  if (count === 0) return null;
+  const totalTenths = setScores.reduce(
+    (total, score) => total + Math.round(score * 10),
+    0,
+  );
+  return Math.floor((2 * totalTenths + count) / (2 * count)) / 10;
+}
+
+export function computeOverallScore({ nose, palate, finish }: Scores): Score {
+  return computeRoundedMean([nose, palate, finish]);
+}
+
+export function computeFlightScore(items: readonly Scores[]): Score {
+  return computeRoundedMean(items.map(computeOverallScore));
+}
+
+export function computeEntryScore(
+  entry: Scores & { category: string; flightItems: readonly Scores[] },
+): Score {
+  return entry.category === "flight"
+    ? computeFlightScore(entry.flightItems)
+    : computeOverallScore(entry);
+}
+
+export function hasAnyScore(scores: Scores): boolean {
+  return SCORE_DIMENSIONS.some((dimension) => scores[dimension] !== null);
+}
+
+/** The items with the highest overall score; several when they tie. */
+export function findHighestItems<Item extends Scores>(
+  items: readonly Item[],
+): Item[] {
+  const overallScores = items.map(computeOverallScore);
+  const highestScore = Math.max(
+    ...overallScores.filter((score) => score !== null),
+  );
+  return items.filter((_, index) => overallScores[index] === highestScore);
+}
+
+/** One step up or down within 0..MAX_SCORE; an unset score becomes the midpoint. */
+export function stepScore(score: Score, direction: 1 | -1): number {
+  if (score === null) return MAX_SCORE / 2;
+  return Math.min(MAX_SCORE, Math.max(0, score + direction * SCORE_STEP));
+}
+
+export function formatScore(score: Score): string {
+  return score === null ? "—" : score.toFixed(1);
+}
+
+/** The screen reader text of a score. */
+export function describeScore(score: Score): string {
+  return score === null
+    ? "Not scored"
+    : `${formatScore(score)} out of ${MAX_SCORE}`;
+}
