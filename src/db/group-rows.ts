@@ -1,0 +1,13 @@
+/** Map.groupBy, which Hermes does not implement. */
+export function groupRows<Row>(
+  rows: Row[],
+  getKey: (row: Row) => string,
+): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const group = groups.get(getKey(row));
+    if (group) group.push(row);
+    else groups.set(getKey(row), [row]);
+  }
+  return groups;
+}

@@ -1,0 +1,38 @@
+import type { Settings } from "@/lib/types";
+import type { Database } from "./tables";
+
+export async function readSettings(database: Database): Promise<Settings> {
+  const row = await database
+    .selectFrom("settings")
+    .select([
+      "ageConfirmedAt",
+      "onboardingCompletedAt",
+      "recentSearches",
+      "proActive",
+      "proCheckedAt",
+      "examplesLoaded",
+      "lastCategory",
+    ])
+    .executeTakeFirstOrThrow();
+  return {
+    ...row,
+    recentSearches: JSON.parse(row.recentSearches),
+    proActive: row.proActive === 1,
+    examplesLoaded: row.examplesLoaded === 1,
+  };
+}
+
+export async function writeSettings(
+  database: Database,
+  settings: Settings,
+): Promise<void> {
+  await database
+    .updateTable("settings")
+    .set({
+      ...settings,
+      recentSearches: JSON.stringify(settings.recentSearches),
+      proActive: Number(settings.proActive),
+      examplesLoaded: Number(settings.examplesLoaded),
+    })
+    .execute();
+}
