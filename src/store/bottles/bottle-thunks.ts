@@ -1,0 +1,60 @@
+import * as repository from "@/db/bottle-repository";
+import {
+  createBottleFormSchema,
+  stepQuantity,
+  type BottleFormValues,
+} from "@/lib/schemas/bottle";
+import { bottleDeleted } from "../events";
+import {
+  createProWrite,
+  parseInput,
+  requireRecord,
+  WriteRejectedError,
+  type WriteThunk,
+} from "../write-path";
+import { bottleSaved, selectBottleById } from "./bottles-slice";
+
+export function saveBottle(
+  bottleId: string,
+  values: BottleFormValues,
+): WriteThunk {
+  return createProWrite(async ({ transaction, state, currentTime }) => {
+    const bottle = {
+      ...parseInput(createBottleFormSchema(currentTime), values),
+      id: bottleId,
+      createdAt:
+        selectBottleById(state, bottleId)?.createdAt ??
+        currentTime.toISOString(),
+    };
+    await repository.upsertBottle(transaction, bottle);
+    return bottleSaved(bottle);
+  });
+}
+
+/** Relative to the stored quantity, so each of several rapid calls counts. */
+export function changeBottleQuantity(
+  bottleId: string,
+  change: 1 | -1,
+): WriteThunk {
+  return createProWrite(async ({ transaction, state }) => {
+    const storedBottle = requireRecord(
+      selectBottleById(state, bottleId),
+      "bottle",
+    );
+    if (storedBottle.quantity + change < 0)
+      throw new WriteRejectedError("invalid", "There are none left to open.");
+    const bottle = {
+      ...storedBottle,
+      quantity: stepQuantity(storedBottle.quantity, change),
+    };
+    await repository.upsertBottle(transaction, bottle);
+    return bottleSaved(bottle);
+  });
+}
+
+export function deleteBottle(bottleId: string): WriteThunk {
+  return createProWrite(async ({ transaction }) => {
+    await repository.deleteBottle(transaction, bottleId);
+    return bottleDeleted(bottleId);
+  });
+}

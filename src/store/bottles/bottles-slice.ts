@@ -1,0 +1,36 @@
+import {
+  createEntityAdapter,
+  createSlice,
+  type PayloadAction,
+} from "@reduxjs/toolkit";
+import { compareBottles } from "@/lib/ordering";
+import type { Bottle } from "@/lib/types";
+import { allDataDeleted, bottleDeleted, journalLoaded } from "../events";
+
+const adapter = createEntityAdapter<Bottle>({ sortComparer: compareBottles });
+
+export const bottlesSlice = createSlice({
+  name: "bottles",
+  initialState: adapter.getInitialState(),
+  reducers: {
+    bottleSaved: (state, { payload }: PayloadAction<Bottle>) =>
+      adapter.setOne(state, payload),
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(journalLoaded, (state, { payload }) =>
+        adapter.setAll(state, payload.bottles),
+      )
+      .addCase(bottleDeleted, (state, { payload }) =>
+        adapter.removeOne(state, payload),
+      )
+      .addCase(allDataDeleted, (state) => adapter.removeAll(state)),
+  selectors: {
+    selectBottles: adapter.getSelectors().selectAll,
+    selectBottleById: (state, bottleId: string | null | undefined) =>
+      bottleId ? state.entities[bottleId] : undefined,
+  },
+});
+
+export const { bottleSaved } = bottlesSlice.actions;
+export const { selectBottles, selectBottleById } = bottlesSlice.selectors;

@@ -1,0 +1,25 @@
+import { configureStore } from "@reduxjs/toolkit";
+import type { AppServices } from "@/services/app-services";
+import { createPendingDraftsMiddleware } from "./drafts/pending-drafts-middleware";
+import { createJournalIndexer } from "./journal-indexer";
+import { rootReducer } from "./root-reducer";
+import { createThunkContext } from "./thunk-context";
+
+export function createAppStore(services: AppServices) {
+  const context = createThunkContext(services);
+  const indexer = createJournalIndexer();
+  const store = configureStore({
+    reducer: rootReducer,
+    devTools: false,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        // Both development checks traverse the whole journal on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(createPendingDraftsMiddleware(context), indexer.middleware),
+  });
+  return { store, indexer };
+}
+
+export type AppStore = ReturnType<typeof createAppStore>["store"];

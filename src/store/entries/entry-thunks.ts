@@ -1,0 +1,89 @@
+import isEqual from "fast-deep-equal";
+import { deleteDraft } from "@/db/draft-repository";
+import {
+  countOwnEntries,
+  deleteEntries,
+  insertEntries,
+  updateEntry,
+} from "@/db/entry-repository";
+import { FREE_ENTRY_LIMIT } from "@/lib/entitlement";
+import type { EntryFormValues } from "@/lib/entry-form";
+import { createEntryFormSchema } from "@/lib/schemas/entry";
+import type { Entry } from "@/lib/types";
+import { selectBottleById } from "../bottles/bottles-slice";
+import { draftDeleted } from "../drafts/drafts-slice";
+import { selectIsPro } from "../entitlement/entitlement-slice";
+import { entryDeleted, entrySaved } from "../events";
+import {
+  assertPro,
+  createWrite,
+  parseInput,
+  updateSettings,
+  WriteRejectedError,
+  type WriteContext,
+  type WriteThunk,
+} from "../write-path";
+import { selectEntryById } from "./entries-slice";
+
+async function assertBelowEntryLimit({ transaction, state }: WriteContext) {
+  if (selectIsPro(state)) return;
+  if ((await countOwnEntries(transaction)) >= FREE_ENTRY_LIMIT) {
+    throw new WriteRejectedError(
+      "pro-required",
+      `The free journal holds ${FREE_ENTRY_LIMIT} entries.`,
+    );
+  }
+}
+
+/** Creates or updates the entry with entryId, so a repeated call stores one entry. */
+export function saveEntry(
+  entryId: string,
+  values: EntryFormValues,
+): WriteThunk {
+  return createWrite(async (context) => {
+    const { transaction, state, currentTime } = context;
+    const content = parseInput(createEntryFormSchema(currentTime), values);
+    const editedFields = {
+      ...content,
+      bottleId: selectBottleById(state, content.bottleId)?.id ?? null,
+      flightItems: content.flightItems.map((item) => ({ ...item, entryId })),
+    };
+    const storedEntry = selectEntryById(state, entryId);
+
+    await deleteDraft(transaction, entryId);
+    // An unchanged entry is not rewritten, so an unchanged example stays an example.
+    if (isEqual(storedEntry, { ...storedEntry, ...editedFields }))
+      return draftDeleted(entryId);
+
+    if (!storedEntry || storedEntry.isExample)
+      await assertBelowEntryLimit(context);
+    if (editedFields.bottleId !== (storedEntry?.bottleId ?? null))
+      assertPro(state);
+
+    const updatedAt = currentTime.toISOString();
+    const entry: Entry = {
+      ...editedFields,
+      id: entryId,
+      isExample: false,
+      createdAt: storedEntry?.createdAt ?? updatedAt,
+      updatedAt,
+    };
+    if (storedEntry) {
+      await updateEntry(transaction, entry);
+      return entrySaved({ entry, isNew: false, settings: state.settings });
+    }
+    await insertEntries(transaction, [entry]);
+    const settings = await updateSettings(context, {
+      lastCategory: entry.category,
+    });
+    return entrySaved({ entry, isNew: true, settings });
+  });
+}
+
+export function deleteEntry(entryId: string): WriteThunk {
+  return createWrite(async ({ transaction }) => {
+    await deleteDraft(transaction, entryId);
+    await deleteEntries(transaction, [entryId]);
+    return entryDeleted(entryId);
+  });
+}

@@ -1,0 +1,22 @@
+import { createAction } from "@reduxjs/toolkit";
+import type { StoredJournal } from "@/db/journal-repository";
+import type { Entry, Settings } from "@/lib/types";
+
+// Each action reports one committed transaction that concerns several slices.
+
+export const journalLoaded = createAction<StoredJournal>("journalLoaded");
+export const entrySaved = createAction<{
+  entry: Entry;
+  isNew: boolean;
+  settings: Settings;
+}>("entrySaved");
+export const entryDeleted = createAction<string>("entryDeleted");
+export const examplesAdded = createAction<{
+  entries: Entry[];
+  settings: Settings;
+}>("examplesAdded");
+export const examplesRemoved = createAction<string[]>("examplesRemoved");
+export const bottleDeleted = createAction<string>("bottleDeleted");
+export const allDataDeleted = createAction<{ settings: Settings }>(
+  "allDataDeleted",
+);

@@ -1,0 +1,42 @@
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
+import type { Settings } from "@/lib/types";
+import {
+  allDataDeleted,
+  entrySaved,
+  examplesAdded,
+  journalLoaded,
+} from "../events";
+
+export const INITIAL_SETTINGS: Settings = {
+  ageConfirmedAt: null,
+  onboardingCompletedAt: null,
+  recentSearches: [],
+  proActive: false,
+  proCheckedAt: null,
+  examplesLoaded: false,
+  lastCategory: "wine",
+};
+
+export const settingsSlice = createSlice({
+  name: "settings",
+  initialState: INITIAL_SETTINGS,
+  reducers: {
+    settingsSaved: (_state, { payload }: PayloadAction<Settings>) => payload,
+  },
+  extraReducers: (builder) =>
+    builder.addMatcher(
+      isAnyOf(journalLoaded, entrySaved, examplesAdded, allDataDeleted),
+      (_state, { payload }) => payload.settings,
+    ),
+  selectors: {
+    selectOnboardingStep(settings) {
+      if (settings.ageConfirmedAt === null) return "age-gate";
+      return settings.onboardingCompletedAt === null ? "welcome" : "complete";
+    },
+    selectRecentSearches: (settings) => settings.recentSearches,
+  },
+});
+
+export const { settingsSaved } = settingsSlice.actions;
+export const { selectOnboardingStep, selectRecentSearches } =
+  settingsSlice.selectors;
