@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { Pressable, View, type PressableProps } from "react-native";
+import { createStylesHook } from "@/hooks/use-theme-tokens";
+import { SPACING } from "@/styles/tokens";
+
+export type ListRowProps = Omit<PressableProps, "style" | "children"> & {
+  children?: ReactNode;
+  /** Buttons beside the pressable area; a button cannot contain another. */
+  trailingActions?: ReactNode;
+};
+
+export function ListRow({ children, trailingActions, ...props }: ListRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {props.onPress ? (
+        <Pressable
+          role="button"
+          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+          {...props}
+        >
+          {children}
+        </Pressable>
+      ) : (
+        <View style={styles.content}>{children}</View>
+      )}
+      {trailingActions && <View style={styles.actions}>{trailingActions}</View>}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: "row",
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  pressed: { backgroundColor: colors.surfaceVariant },
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: SPACING.sm,
+  },
+}));

@@ -1,0 +1,47 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import { useEffect, useRef } from "react";
+import { StyleSheet } from "react-native";
+
+// The last row scrolls clear of the add button.
+const BOTTOM_CLEARANCE = 88;
+// By default FlashList would insert a new first row above the viewport.
+const VISIBLE_POSITION = { disabled: true };
+
+type RecordListProps<Item> = FlashListProps<Item> & {
+  /** The list scrolls to the top when this changes. */
+  scrollResetKey?: unknown;
+};
+
+function getRecordId({ id }: { id: string }) {
+  return id;
+}
+
+export function RecordList<Item extends { id: string }>({
+  scrollResetKey,
+  ...props
+}: RecordListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      keyExtractor={getRecordId}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={VISIBLE_POSITION}
+      contentContainerStyle={styles.content}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: BOTTOM_CLEARANCE },
+});

@@ -1,0 +1,111 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { FAB } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
+import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { ScreenAppbar, type ScreenAppbarProps } from "./ScreenAppbar";
+import { SnackbarHost } from "./SnackbarHost";
+
+type ScreenLayoutProps = Partial<ScreenAppbarProps> & {
+  children: ReactNode;
+  /** The tab bar already covers the bottom safe area. */
+  isTab?: boolean;
+  addAction?: { label: string; onPress: () => void };
+  /** Buttons that stay above the keyboard. */
+  footer?: ReactNode;
+};
+
+/** Appbar, centered content column, add button, snackbar and footer, none covering another's controls. */
+export function ScreenLayout({
+  title,
+  hasBackButton,
+  actions,
+  children,
+  isTab,
+  addAction,
+  footer,
+}: ScreenLayoutProps) {
+  const styles = useStyles();
+  const { colors } = useThemeTokens();
+  const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const keyboardOffset = { opened: bottomInset };
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          paddingTop: title ? 0 : insets.top,
+          paddingBottom: footer ? 0 : bottomInset,
+        },
+      ]}
+    >
+      {title !== undefined && (
+        <ScreenAppbar
+          title={title}
+          hasBackButton={hasBackButton}
+          actions={actions}
+        />
+      )}
+      <View style={[layout.fill, layout.column]}>
+        {children}
+        <KeyboardStickyView
+          enabled={Boolean(footer)}
+          offset={keyboardOffset}
+          style={styles.overlay}
+        >
+          {addAction && (
+            <FAB
+              icon="plus"
+              accessibilityLabel={addAction.label}
+              onPress={addAction.onPress}
+              color={colors.onPrimary}
+              animated={false}
+              style={styles.addButton}
+            />
+          )}
+          <SnackbarHost />
+        </KeyboardStickyView>
+      </View>
+      {footer && (
+        <KeyboardStickyView
+          offset={keyboardOffset}
+          style={[styles.footer, { paddingBottom: bottomInset }]}
+        >
+          <View style={[layout.column, styles.footerContent]}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  overlay: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    pointerEvents: "box-none",
+  },
+  addButton: {
+    alignSelf: "flex-end",
+    margin: SPACING.lg,
+    backgroundColor: colors.primary,
+  },
+  footer: {
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  footerContent: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+}));

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { FactList, type Fact } from "./FactList";
+import { MutedText } from "./MutedText";
+import { SectionCard } from "./SectionCard";
+
+type SummaryCardProps = {
+  name: string;
+  subtitle: string;
+  badge: ReactNode;
+  facts: Fact[];
+};
+
+/** The first card of a detail screen. */
+export function SummaryCard({
+  name,
+  subtitle,
+  badge,
+  facts,
+}: SummaryCardProps) {
+  return (
+    <SectionCard style={styles.card}>
+      <View style={styles.header}>
+        <View style={layout.fill}>
+          <Text
+            selectable
+            role="heading"
+            aria-level={2}
+            variant="headlineSmall"
+          >
+            {name}
+          </Text>
+          {subtitle !== "" && (
+            <MutedText variant="bodyLarge">{subtitle}</MutedText>
+          )}
+        </View>
+        {badge}
+      </View>
+      <Divider style={styles.divider} />
+      <FactList facts={facts} />
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
+  divider: { marginVertical: SPACING.xs },
+});

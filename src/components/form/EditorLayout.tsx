@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppButton } from "../AppButton";
+import { navigateBack } from "@/hooks/navigate-back";
+import { ScreenLayout } from "../ScreenLayout";
+
+type EditorLayoutProps = {
+  title: string;
+  isSaving: boolean;
+  onSave: () => void;
+  secondaryButton?: ReactNode;
+  children: ReactNode;
+};
+
+/** Cancel in the appbar, and Save in the footer. */
+export function EditorLayout({
+  title,
+  isSaving,
+  onSave,
+  secondaryButton,
+  children,
+}: EditorLayoutProps) {
+  return (
+    <ScreenLayout
+      title={title}
+      actions={<AppButton onPress={navigateBack}>Cancel</AppButton>}
+      footer={
+        <>
+          {secondaryButton && (
+            <View style={styles.button}>{secondaryButton}</View>
+          )}
+          <AppButton
+            mode="contained"
+            disabled={isSaving}
+            onPress={onSave}
+            style={styles.button}
+          >
+            Save
+          </AppButton>
+        </>
+      }
+    >
+      {children}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,0 +1,44 @@
+import type { DeepKeysOfType } from "@tanstack/react-form";
+import type { StyleProp, ViewStyle } from "react-native";
+import { useFormField, type ValidatedForm } from "@/hooks/use-validated-form";
+import { ScrollAnchor } from "./ScrollAnchor";
+import { TextField, type TextFieldProps } from "./TextField";
+
+type FormTextFieldProps<Values> = TextFieldProps & {
+  form: ValidatedForm<Values>;
+  path: DeepKeysOfType<Values, string>;
+  containerStyle?: StyleProp<ViewStyle>;
+};
+
+/** Four lines high, growing to ten. */
+export const NOTES_PROPS = {
+  label: "Notes",
+  multiline: true,
+  contentStyle: { minHeight: 112, maxHeight: 240 },
+} as const satisfies TextFieldProps;
+
+export function FormTextField<Values>({
+  form,
+  path,
+  containerStyle,
+  onChangeText,
+  ...props
+}: FormTextFieldProps<Values>) {
+  const { value, error, setValue } = useFormField<Values, string>(form, path);
+
+  function handleChangeText(text: string) {
+    setValue(text);
+    onChangeText?.(text);
+  }
+
+  return (
+    <ScrollAnchor name={path} style={containerStyle}>
+      <TextField
+        value={value}
+        error={error}
+        onChangeText={handleChangeText}
+        {...props}
+      />
+    </ScrollAnchor>
+  );
+}

@@ -1,0 +1,41 @@
+import { createContext, useState } from "react";
+import type { ScrollView, View } from "react-native";
+import { SPACING } from "@/styles/tokens";
+import { useRequiredContext } from "./use-required-context";
+
+function createScrollAnchors() {
+  const anchorsByName = new Map<string, View>();
+  let scrollView: ScrollView | null = null;
+  let contentView: View | null = null;
+
+  return {
+    setScrollView: (view: ScrollView | null) => void (scrollView = view),
+    setContentView: (view: View | null) => void (contentView = view),
+    /** Returns the function that removes the anchor. */
+    addAnchor(name: string, view: View) {
+      anchorsByName.set(name, view);
+      return () => void anchorsByName.delete(name);
+    },
+    scrollToAnchor(name: string) {
+      if (!contentView) return;
+      anchorsByName
+        .get(name)
+        ?.measureLayout(contentView, (_x, y) =>
+          scrollView?.scrollTo({ y: Math.max(0, y - SPACING.xl) }),
+        );
+    },
+  };
+}
+
+export type ScrollAnchors = ReturnType<typeof createScrollAnchors>;
+
+export const ScrollAnchorsContext = createContext<ScrollAnchors | null>(null);
+
+/** The named positions of one form's scroll view. A field's anchor is named by its path. */
+export function useScrollAnchors(): ScrollAnchors {
+  return useState(createScrollAnchors)[0];
+}
+
+export function useParentScrollAnchors(): ScrollAnchors {
+  return useRequiredContext(ScrollAnchorsContext, "ScrollAnchorsContext");
+}

@@ -1,0 +1,26 @@
+import type { WriteThunk } from "@/store/write-path";
+import { useProGate } from "./use-pro-gate";
+import { useSnackbar } from "./use-snackbar";
+import { useAppDispatch } from "./use-store";
+
+/**
+ * Returns runWrite, which resolves with whether the write committed and shows a failure in
+ * a snackbar. A write that needs Pro opens the paywall, and runs again after a purchase.
+ */
+export function useWrite() {
+  const dispatch = useAppDispatch();
+  const requireAccess = useProGate();
+  const showSnackbar = useSnackbar();
+
+  return async function runWrite(write: WriteThunk): Promise<boolean> {
+    let result = await dispatch(write);
+    if (
+      !result.ok &&
+      result.reason === "pro-required" &&
+      (await requireAccess())
+    )
+      result = await dispatch(write);
+    if (!result.ok) showSnackbar(result.message);
+    return result.ok;
+  };
+}
