@@ -1,0 +1,17 @@
+import { ExpoRoot } from "expo-router";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import type { AppServices } from "@/services/app-services";
+import { AppProviders } from "./AppProviders";
+
+// LaunchGate hides the splash screen.
+void preventAutoHideAsync();
+
+const routeContext = require.context("./app");
+
+export function PalatebookApp({ services }: { services: AppServices }) {
+  return (
+    <AppProviders services={services}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

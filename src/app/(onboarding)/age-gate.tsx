@@ -1,0 +1,5 @@
+import { AgeGateScreen } from "@/components/onboarding/AgeGateScreen";
+
+export default function AgeGateRoute() {
+  return <AgeGateScreen />;
+}

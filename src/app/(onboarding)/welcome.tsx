@@ -1,0 +1,5 @@
+import { WelcomeScreen } from "@/components/onboarding/WelcomeScreen";
+
+export default function WelcomeRoute() {
+  return <WelcomeScreen />;
+}

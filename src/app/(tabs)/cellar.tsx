@@ -1,0 +1,5 @@
+import { BottleListScreen } from "@/components/bottle/BottleListScreen";
+
+export default function CellarRoute() {
+  return <BottleListScreen />;
+}

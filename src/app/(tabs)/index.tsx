@@ -1,0 +1,5 @@
+import { JournalScreen } from "@/components/journal/JournalScreen";
+
+export default function JournalRoute() {
+  return <JournalScreen />;
+}

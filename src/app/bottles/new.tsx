@@ -1,0 +1,5 @@
+import { BottleEditorScreen } from "@/components/bottle/BottleEditorScreen";
+
+export default function NewBottleRoute() {
+  return <BottleEditorScreen />;
+}

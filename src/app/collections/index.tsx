@@ -1,0 +1,5 @@
+import { CollectionListScreen } from "@/components/collection/CollectionListScreen";
+
+export default function CollectionsRoute() {
+  return <CollectionListScreen />;
+}

@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { EntryEditorScreen } from "@/components/entry/editor/EntryEditorScreen";
+import { useServices } from "@/hooks/use-services";
+import type { PrefillSource } from "@/store/entries/editor-session";
+
+export default function NewEntryRoute() {
+  const { createId } = useServices();
+  const [defaultEntryId] = useState(() => createId());
+  // With entryId in the URL, a browser reload reopens the same draft.
+  const { entryId = defaultEntryId, ...prefillSource } = useLocalSearchParams<
+    PrefillSource & { entryId?: string }
+  >();
+  return (
+    <EntryEditorScreen
+      key={entryId}
+      entryId={entryId}
+      prefillSource={prefillSource}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import { LegalScreen } from "@/components/settings/LegalScreen";
+
+export default function TermsRoute() {
+  return <LegalScreen documentName="terms" />;
+}

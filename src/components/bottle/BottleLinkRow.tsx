@@ -1,0 +1,19 @@
+import type { ComponentProps } from "react";
+import { joinParts } from "@/lib/text";
+import type { Bottle } from "@/lib/types";
+import { LabeledRow } from "../LabeledRow";
+
+type BottleLinkRowProps = Partial<ComponentProps<typeof LabeledRow>> & {
+  bottle: Bottle;
+};
+
+export function BottleLinkRow({ bottle, ...props }: BottleLinkRowProps) {
+  return (
+    <LabeledRow
+      icon="bottle-wine-outline"
+      title={bottle.name}
+      description={joinParts([bottle.producer, bottle.vintage])}
+      {...props}
+    />
+  );
+}

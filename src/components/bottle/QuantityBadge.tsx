@@ -1,0 +1,17 @@
+import { formatCount } from "@/lib/text";
+import { TextBadge } from "../TextBadge";
+
+export function QuantityBadge({
+  quantity,
+  isSmall,
+}: {
+  quantity: number;
+  isSmall?: boolean;
+}) {
+  return (
+    <TextBadge
+      isSmall={isSmall}
+      label={quantity === 0 ? "Finished" : formatCount(quantity, "bottle")}
+    />
+  );
+}

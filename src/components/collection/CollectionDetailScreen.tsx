@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { useDetailRecord } from "@/hooks/use-detail-record";
+import { useSnackbar } from "@/hooks/use-snackbar";
+import { useAppSelector } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
+import {
+  deleteCollection,
+  setMembership,
+} from "@/store/collections/collection-thunks";
+import {
+  selectCollectionById,
+  selectCollectionEntries,
+} from "@/store/collections/collections-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { AppIconButton } from "../AppIconButton";
+import { EmptyListView } from "../EmptyListView";
+import { EntryRow } from "../entry/EntryRow";
+import { NotFoundScreen } from "../NotFoundScreen";
+import { ProDetailScreen } from "../paywall/ProDetailScreen";
+import { RecordList } from "../RecordList";
+import { CollectionNameDialog } from "./CollectionNameDialog";
+
+export function CollectionDetailScreen({
+  collectionId,
+}: {
+  collectionId: string;
+}) {
+  const isPro = useAppSelector(selectIsPro);
+  const storedCollection = useAppSelector((state) =>
+    selectCollectionById(state, collectionId),
+  );
+  const { record: collection, deleteRecord } = useDetailRecord(
+    storedCollection,
+    deleteCollection(collectionId),
+  );
+  const entries = useAppSelector((state) =>
+    selectCollectionEntries(state, collection),
+  );
+  const runWrite = useWrite();
+  const showSnackbar = useSnackbar();
+  const [isRenaming, setIsRenaming] = useState(false);
+  if (!collection) return <NotFoundScreen subject="Collection" />;
+
+  async function removeMember(entryId: string) {
+    const member = { collectionId, entryId };
+    if (!(await runWrite(setMembership(member, false)))) return;
+    showSnackbar(
+      "Removed from collection",
+      () => void runWrite(setMembership(member, true)),
+    );
+  }
+
+  return (
+    <ProDetailScreen
+      title={collection.name}
+      editLabel="Rename"
+      onEdit={() => setIsRenaming(true)}
+      deleteTitle="Delete this collection?"
+      deleteMessage={`“${collection.name}” will be deleted. Its tastings stay in your Journal.`}
+      onDelete={deleteRecord}
+    >
+      <RecordList
+        data={entries}
+        ListEmptyComponent={
+          <EmptyListView
+            icon="bookmark-outline"
+            title="Nothing here yet"
+            message="Open a tasting and choose Add to collection."
+          />
+        }
+        renderItem={({ item }) => (
+          <EntryRow
+            entry={item}
+            trailingActions={
+              isPro && (
+                <AppIconButton
+                  icon="bookmark-remove-outline"
+                  label={`Remove ${item.name} from collection`}
+                  onPress={() => removeMember(item.id)}
+                />
+              )
+            }
+          />
+        )}
+      />
+      {isRenaming && (
+        <CollectionNameDialog
+          collection={collection}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </ProDetailScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useAppSelector } from "@/hooks/use-store";
+import { formatCount } from "@/lib/text";
+import { selectCollections } from "@/store/collections/collections-slice";
+import { LabeledRow } from "../LabeledRow";
+import { ProListScreen } from "../paywall/ProListScreen";
+import { CollectionNameDialog } from "./CollectionNameDialog";
+
+const PREVIEW = {
+  title: "Group tastings your way",
+  message: "Collections are part of Palatebook Pro.",
+  features: [
+    {
+      icon: "bookmark-multiple-outline",
+      title: "Gather a trip, a region or your favorites",
+    },
+    {
+      icon: "filter-variant",
+      title: "Filter the Journal and Search by collection",
+    },
+  ],
+};
+
+const EMPTY_VIEW = {
+  icon: "bookmark-multiple-outline",
+  title: "No collections yet",
+  message: "Gather a trip, a region or your favorites in one place.",
+};
+
+export function CollectionListScreen() {
+  const collections = useAppSelector(selectCollections);
+  const [isCreating, setIsCreating] = useState(false);
+  return (
+    <>
+      <ProListScreen
+        title="Collections"
+        preview={PREVIEW}
+        emptyView={EMPTY_VIEW}
+        addLabel="New collection"
+        addFirstLabel="Start your first collection"
+        onAdd={() => setIsCreating(true)}
+        records={collections}
+        renderItem={({ item }) => (
+          <LabeledRow
+            icon="bookmark-outline"
+            title={item.name}
+            description={formatCount(item.entryIds.length, "tasting")}
+            trailingIcon="chevron-right"
+            onPress={() => router.navigate(`/collections/${item.id}`)}
+          />
+        )}
+      />
+      {isCreating && (
+        <CollectionNameDialog onClose={() => setIsCreating(false)} />
+      )}
+    </>
+  );
+}

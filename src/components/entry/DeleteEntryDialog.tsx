@@ -1,0 +1,19 @@
+import type { Entry } from "@/lib/types";
+import { ConfirmationDialog } from "../ConfirmationDialog";
+
+type DeleteEntryDialogProps = {
+  entry: Entry;
+  onConfirm: () => void;
+  onClose: () => void;
+};
+
+export function DeleteEntryDialog({ entry, ...props }: DeleteEntryDialogProps) {
+  return (
+    <ConfirmationDialog
+      title="Delete this tasting?"
+      message={`“${entry.name}” will be deleted with its scores and notes. This can’t be undone.`}
+      confirmLabel="Delete"
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { formatCalendarDate } from "@/lib/dates";
+import { computeEntryScore } from "@/lib/scores";
+import { joinParts } from "@/lib/text";
+import type { Entry } from "@/lib/types";
+import { layout } from "@/styles/layout";
+import { LabeledRow } from "../LabeledRow";
+import { ListRow } from "../ListRow";
+import { MutedText } from "../MutedText";
+import { ScoreBadge } from "../ScoreBadge";
+import { SectionCard } from "../SectionCard";
+
+const INITIAL_ROW_COUNT = 5;
+const PAGE_SIZE = 25;
+
+type RelatedTastingsProps = { title: string; entries: readonly Entry[] };
+
+export function RelatedTastings({ title, entries }: RelatedTastingsProps) {
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  if (entries.length === 0) return null;
+  return (
+    <SectionCard title={title} isList>
+      {entries.slice(0, rowCount).map((entry) => (
+        <ListRow
+          key={entry.id}
+          testID="related-tasting"
+          onPress={() => router.navigate(`/entries/${entry.id}`)}
+        >
+          <ScoreBadge score={computeEntryScore(entry)} diameter={36} />
+          <View style={layout.fill}>
+            <Text variant="titleSmall">
+              {formatCalendarDate(entry.tastedOn)}
+            </Text>
+            <MutedText numberOfLines={1}>
+              {joinParts([entry.year, entry.name])}
+            </MutedText>
+          </View>
+        </ListRow>
+      ))}
+      {entries.length > rowCount && (
+        <LabeledRow
+          icon="chevron-down"
+          title="Show more"
+          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
+        />
+      )}
+    </SectionCard>
+  );
+}

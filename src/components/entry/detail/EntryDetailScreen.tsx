@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useDetailRecord } from "@/hooks/use-detail-record";
+import { useEntryNavigation } from "@/hooks/use-entry-navigation";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectEntryById } from "@/store/entries/entries-slice";
+import { deleteEntry } from "@/store/entries/entry-thunks";
+import { AppIconButton } from "../../AppIconButton";
+import { NotFoundScreen } from "../../NotFoundScreen";
+import { ScreenLayout } from "../../ScreenLayout";
+import { DeleteEntryDialog } from "../DeleteEntryDialog";
+import { EntrySections } from "./EntrySections";
+
+export function EntryDetailScreen({ entryId }: { entryId: string }) {
+  const storedEntry = useAppSelector((state) =>
+    selectEntryById(state, entryId),
+  );
+  const { record: entry, deleteRecord } = useDetailRecord(
+    storedEntry,
+    deleteEntry(entryId),
+  );
+  const { openNewEntry, openEntryEditor } = useEntryNavigation();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  if (!entry) return <NotFoundScreen subject="Tasting" />;
+  return (
+    <ScreenLayout
+      title="Tasting"
+      hasBackButton
+      actions={
+        <>
+          <AppIconButton
+            icon="trash-can-outline"
+            label="Delete"
+            onPress={() => setIsConfirmingDelete(true)}
+          />
+          <AppIconButton
+            icon="content-copy"
+            label="Duplicate"
+            onPress={() => openNewEntry({ duplicatedEntryId: entryId })}
+          />
+          <AppIconButton
+            icon="pencil-outline"
+            label="Edit"
+            onPress={() => openEntryEditor(entry)}
+          />
+        </>
+      }
+    >
+      <EntrySections entry={entry} />
+      {isConfirmingDelete && (
+        <DeleteEntryDialog
+          entry={entry}
+          onConfirm={deleteRecord}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import {
+  computeOverallScore,
+  findHighestItems,
+  hasAnyScore,
+} from "@/lib/scores";
+import type { FlightItem } from "@/lib/types";
+import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { ListRow } from "../../ListRow";
+import { MutedText } from "../../MutedText";
+import { ScoreBadge } from "../../ScoreBadge";
+import { SectionCard } from "../../SectionCard";
+import { TextBadge } from "../../TextBadge";
+import { ScoreBars } from "./ScoreBars";
+
+export function FlightItemList({ items }: { items: FlightItem[] }) {
+  if (items.length === 0) return null;
+  const highestItems = findHighestItems(items);
+  return (
+    <SectionCard title="In this flight" isList>
+      {items.map((item) => (
+        <ListRow key={item.id}>
+          <View testID="flight-item" style={styles.item}>
+            <View style={layout.row}>
+              <MutedText variant="titleLarge">{item.position}</MutedText>
+              <View style={styles.title}>
+                <Text variant="titleMedium" style={styles.name}>
+                  {item.name}
+                </Text>
+                {highestItems.includes(item) && (
+                  <TextBadge icon="trophy-outline" label="Highest" isSmall />
+                )}
+              </View>
+              <ScoreBadge
+                label={`Score of ${item.name}`}
+                score={computeOverallScore(item)}
+                diameter={36}
+              />
+            </View>
+            {hasAnyScore(item) && <ScoreBars scores={item} />}
+            {item.note !== "" && (
+              <Text selectable variant="bodyMedium">
+                {item.note}
+              </Text>
+            )}
+          </View>
+        </ListRow>
+      ))}
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flex: 1, gap: SPACING.xs },
+  title: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
+  name: { maxWidth: "100%" },
+});

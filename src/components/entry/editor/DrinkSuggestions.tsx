@@ -1,0 +1,63 @@
+import { Pressable, View } from "react-native";
+import { Icon, Text } from "react-native-paper";
+import type { EntryForm } from "@/hooks/use-entry-editor";
+import { useHistoryIndex } from "@/hooks/use-history-index";
+import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
+import { useFormSelector } from "@/hooks/use-validated-form";
+import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
+import { suggestDrinks } from "@/lib/history/suggestions";
+import { joinParts } from "@/lib/text";
+import type { Entry } from "@/lib/types";
+import { layout } from "@/styles/layout";
+import { RADIUS, SPACING } from "@/styles/tokens";
+import { MutedText } from "../../MutedText";
+
+type DrinkSuggestionsProps = {
+  form: EntryForm;
+  onPick: (drink: Entry) => void;
+};
+
+export function DrinkSuggestions({ form, onPick }: DrinkSuggestionsProps) {
+  const styles = useStyles();
+  const { colors } = useThemeTokens();
+  const historyIndex = useHistoryIndex();
+  const query = useFormSelector(form, ({ name }) => name.trim());
+  const drinks = query === "" ? [] : suggestDrinks(historyIndex, query);
+  if (drinks.length === 0) return null;
+  return (
+    <View role="group" aria-label="Tasted before" style={styles.list}>
+      {drinks.map((drink) => (
+        <Pressable
+          key={drink.id}
+          role="button"
+          onPress={() => onPick(drink)}
+          style={({ pressed }) => [
+            layout.row,
+            styles.row,
+            pressed && layout.pressed,
+          ]}
+        >
+          <Icon
+            source={CATEGORY_ICONS[drink.category]}
+            size={20}
+            color={colors.primary}
+          />
+          <View style={layout.fill}>
+            <Text variant="titleSmall" numberOfLines={1}>
+              {drink.name}
+            </Text>
+            <MutedText variant="bodySmall" numberOfLines={1}>
+              {joinParts([drink.producer, drink.year]) ||
+                CATEGORY_LABELS[drink.category]}
+            </MutedText>
+          </View>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  list: { borderRadius: RADIUS.badge, backgroundColor: colors.surfaceVariant },
+  row: { minHeight: 48, paddingHorizontal: SPACING.md },
+}));

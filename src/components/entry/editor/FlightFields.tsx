@@ -1,0 +1,66 @@
+import { useState } from "react";
+import type { EntryForm } from "@/hooks/use-entry-editor";
+import { useServices } from "@/hooks/use-services";
+import { useSnackbar } from "@/hooks/use-snackbar";
+import { useFieldError, useFormSelector } from "@/hooks/use-validated-form";
+import { createEmptyFlightItem, getGlassName } from "@/lib/flight-form";
+import {
+  FLIGHT_LIMIT_MESSAGE,
+  MAX_FLIGHT_ITEM_COUNT,
+} from "@/lib/schemas/entry";
+import { playHaptic } from "@/services/haptics";
+import { AppButton } from "../../AppButton";
+import { FieldError } from "../../form/FieldError";
+import { ScrollAnchor } from "../../form/ScrollAnchor";
+import { FlightItemCard } from "./FlightItemCard";
+
+export function FlightFields({ form }: { form: EntryForm }) {
+  const { createId } = useServices();
+  const showSnackbar = useSnackbar();
+  const itemIds = useFormSelector(form, ({ flightItems }) =>
+    flightItems.map(({ id }) => id),
+  );
+  const error = useFieldError(form, "flightItems");
+  const [addedItemId, setAddedItemId] = useState<string | null>(null);
+
+  function addItem() {
+    if (itemIds.length >= MAX_FLIGHT_ITEM_COUNT)
+      return showSnackbar(FLIGHT_LIMIT_MESSAGE);
+    const item = createEmptyFlightItem(createId());
+    setAddedItemId(item.id);
+    form.setFieldValue("flightItems", (items) => [...items, item]);
+  }
+
+  function removeItem(index: number) {
+    const item = form.state.values.flightItems[index];
+    if (!item) return;
+    playHaptic("delete");
+    setAddedItemId(null);
+    form.setFieldValue("flightItems", (items) => items.toSpliced(index, 1));
+    showSnackbar(`Removed ${getGlassName(index)}`, () =>
+      form.setFieldValue("flightItems", (items) =>
+        items.toSpliced(index, 0, item),
+      ),
+    );
+  }
+
+  return (
+    <>
+      {itemIds.map((id, index) => (
+        <FlightItemCard
+          key={id}
+          form={form}
+          index={index}
+          isNewlyAdded={id === addedItemId}
+          onRemove={removeItem}
+        />
+      ))}
+      <ScrollAnchor name="flightItems">
+        <AppButton mode="contained-tonal" icon="plus" onPress={addItem}>
+          Add drink
+        </AppButton>
+        <FieldError message={error} />
+      </ScrollAnchor>
+    </>
+  );
+}

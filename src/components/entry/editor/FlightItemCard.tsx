@@ -1,0 +1,89 @@
+import { useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import type { EntryForm } from "@/hooks/use-entry-editor";
+import { useFlightItemScore } from "@/hooks/use-flight-item-score";
+import { useParentScrollAnchors } from "@/hooks/use-scroll-anchors";
+import { getGlassName } from "@/lib/flight-form";
+import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { AppIconButton } from "../../AppIconButton";
+import { FormTextField } from "../../form/FormTextField";
+import { ScrollAnchor } from "../../form/ScrollAnchor";
+import { PROPER_NAME_PROPS } from "../../form/TextField";
+import { ScoreBadge } from "../../ScoreBadge";
+import { SectionCard } from "../../SectionCard";
+import { ScoreFields } from "./ScoreFields";
+
+type FlightItemCardProps = {
+  form: EntryForm;
+  index: number;
+  isNewlyAdded: boolean;
+  onRemove: (index: number) => void;
+};
+
+export function FlightItemCard({
+  form,
+  index,
+  isNewlyAdded,
+  onRemove,
+}: FlightItemCardProps) {
+  const { scrollToAnchor } = useParentScrollAnchors();
+  const score = useFlightItemScore(form, index);
+  const glassName = getGlassName(index);
+  const path = `flightItems[${index}]` as const;
+
+  useEffect(() => {
+    if (isNewlyAdded) scrollToAnchor(path);
+  }, [isNewlyAdded, path, scrollToAnchor]);
+
+  return (
+    <ScrollAnchor name={path} role="group" aria-label={glassName}>
+      <SectionCard isList>
+        <View style={[layout.row, styles.header]}>
+          <Text aria-hidden variant="titleLarge" style={styles.number}>
+            {index + 1}
+          </Text>
+          <FormTextField
+            form={form}
+            path={`${path}.name`}
+            accessibilityLabel={`Name of ${glassName}`}
+            placeholder={glassName}
+            {...PROPER_NAME_PROPS}
+            autoFocus={isNewlyAdded}
+            containerStyle={layout.fill}
+          />
+          <ScoreBadge label={`Score of ${glassName}`} score={score} />
+        </View>
+        <ScoreFields
+          form={form}
+          pathPrefix={`${path}.`}
+          subjectName={glassName}
+        />
+        <View style={[layout.row, styles.footer]}>
+          <FormTextField
+            form={form}
+            path={`${path}.note`}
+            accessibilityLabel={`Note on ${glassName}`}
+            placeholder="Note"
+            multiline
+            contentStyle={styles.note}
+            containerStyle={layout.fill}
+          />
+          <AppIconButton
+            icon="trash-can-outline"
+            label={`Remove ${glassName}`}
+            onPress={() => onRemove(index)}
+          />
+        </View>
+      </SectionCard>
+    </ScrollAnchor>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: SPACING.md, paddingBottom: 0 },
+  number: { minWidth: 20, textAlign: "center" },
+  footer: { padding: SPACING.md, paddingTop: SPACING.xs },
+  note: { maxHeight: 160 },
+});

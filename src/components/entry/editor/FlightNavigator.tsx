@@ -1,0 +1,87 @@
+import { Pressable, ScrollView, View } from "react-native";
+import type { EntryForm } from "@/hooks/use-entry-editor";
+import { useFlightItemScore } from "@/hooks/use-flight-item-score";
+import type { ScrollAnchors } from "@/hooks/use-scroll-anchors";
+import { createStylesHook } from "@/hooks/use-theme-tokens";
+import { useFormSelector } from "@/hooks/use-validated-form";
+import { getGlassName } from "@/lib/flight-form";
+import { describeScore } from "@/lib/scores";
+import { layout } from "@/styles/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
+import { MutedText } from "../../MutedText";
+import { ScoreBadge } from "../../ScoreBadge";
+import { FormOverallScore } from "./FormOverallScore";
+
+type FlightNavigatorProps = { form: EntryForm; anchors: ScrollAnchors };
+
+function GlassButton({
+  form,
+  anchors,
+  index,
+}: FlightNavigatorProps & { index: number }) {
+  const styles = useStyles();
+  const score = useFlightItemScore(form, index);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Go to ${getGlassName(index)}`}
+      accessibilityValue={{ text: describeScore(score) }}
+      onPress={() => anchors.scrollToAnchor(`flightItems[${index}]`)}
+      style={({ pressed }) => [styles.glass, pressed && layout.pressed]}
+    >
+      <MutedText variant="labelSmall">{index + 1}</MutedText>
+      <ScoreBadge score={score} diameter={32} />
+    </Pressable>
+  );
+}
+
+/** Always in view during a flight: each glass's score as a shortcut to its card, and the overall score. */
+export function FlightNavigator({ form, anchors }: FlightNavigatorProps) {
+  const styles = useStyles();
+  const itemCount = useFormSelector(
+    form,
+    ({ flightItems }) => flightItems.length,
+  );
+  return (
+    <View style={[layout.row, styles.bar]}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.glasses}
+        contentContainerStyle={styles.glassesContent}
+      >
+        {Array.from({ length: itemCount }, (_, index) => (
+          <GlassButton
+            key={index}
+            form={form}
+            anchors={anchors}
+            index={index}
+          />
+        ))}
+      </ScrollView>
+      <MutedText aria-hidden variant="labelMedium" maxFontSizeMultiplier={1.3}>
+        Overall
+      </MutedText>
+      <FormOverallScore form={form} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    minHeight: 58,
+    paddingRight: SPACING.lg,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  glasses: { flex: 1, borderRightWidth: 1, borderColor: colors.outlineVariant },
+  glassesContent: { paddingHorizontal: SPACING.sm },
+  glass: {
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    padding: SPACING.xs,
+    paddingBottom: 6,
+  },
+}));

@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet } from "react-native";
+import { Icon } from "react-native-paper";
+import type { EntryForm } from "@/hooks/use-entry-editor";
+import { useParentScrollAnchors } from "@/hooks/use-scroll-anchors";
+import { useServices } from "@/hooks/use-services";
+import { useThemeTokens } from "@/hooks/use-theme-tokens";
+import { useFormSelector } from "@/hooks/use-validated-form";
+import { formatRelativeDate } from "@/lib/dates";
+import { joinParts } from "@/lib/text";
+import { layout } from "@/styles/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
+import { MutedText } from "../../MutedText";
+
+/** The editor's first line; it scrolls to the fields that it summarizes. */
+export function OccasionSummary({ form }: { form: EntryForm }) {
+  const { colors } = useThemeTokens();
+  const { getCurrentTime } = useServices();
+  const { scrollToAnchor } = useParentScrollAnchors();
+  const values = useFormSelector(form, ({ tastedOn, occasion, location }) => ({
+    tastedOn,
+    occasion,
+    location,
+  }));
+  return (
+    <Pressable
+      role="button"
+      accessibilityHint="Goes to the date, occasion and location"
+      onPress={() => scrollToAnchor("occasion")}
+      style={({ pressed }) => [
+        layout.row,
+        styles.line,
+        pressed && layout.pressed,
+      ]}
+    >
+      <Icon
+        source="calendar-outline"
+        size={16}
+        color={colors.onSurfaceVariant}
+      />
+      <MutedText numberOfLines={1} style={layout.shrink}>
+        {joinParts([
+          `Tasted ${formatRelativeDate(values.tastedOn, getCurrentTime())}`,
+          values.occasion.trim(),
+          values.location.trim(),
+        ])}
+      </MutedText>
+      <Icon source="chevron-down" size={16} color={colors.onSurfaceVariant} />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target takes up the screen padding above it and the gap below it.
+  line: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -SPACING.lg,
+    paddingHorizontal: SPACING.xs,
+  },
+});

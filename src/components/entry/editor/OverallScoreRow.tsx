@@ -1,0 +1,28 @@
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import type { EntryForm } from "@/hooks/use-entry-editor";
+import { createStylesHook } from "@/hooks/use-theme-tokens";
+import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { FormOverallScore } from "./FormOverallScore";
+
+export function OverallScoreRow({ form }: { form: EntryForm }) {
+  const styles = useStyles();
+  return (
+    <View style={[layout.row, styles.row]}>
+      <Text aria-hidden variant="titleLarge" style={layout.fill}>
+        Overall
+      </Text>
+      <FormOverallScore form={form} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+}));

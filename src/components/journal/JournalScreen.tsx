@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useEntryNavigation } from "@/hooks/use-entry-navigation";
+import { useAppSelector } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
+import type { Entry } from "@/lib/types";
+import { deleteEntry } from "@/store/entries/entry-thunks";
+import { selectFilteredEntries, selectFilters } from "@/store/filters-slice";
+import { AppButton } from "../AppButton";
+import { DeleteEntryDialog } from "../entry/DeleteEntryDialog";
+import { EntryRow } from "../entry/EntryRow";
+import { RecordList } from "../RecordList";
+import { ScreenLayout } from "../ScreenLayout";
+import { SwipeableRow } from "../SwipeableRow";
+import { FilterChips } from "./FilterChips";
+import { JournalEmptyView } from "./JournalEmptyView";
+import { JournalListHeader } from "./JournalListHeader";
+
+export function JournalScreen() {
+  const entries = useAppSelector(selectFilteredEntries);
+  const filters = useAppSelector(selectFilters);
+  const { openNewEntry, openEntryEditor } = useEntryNavigation();
+  const runWrite = useWrite();
+  const [entryToDelete, setEntryToDelete] = useState<Entry | null>(null);
+
+  return (
+    <ScreenLayout
+      isTab
+      title="Journal"
+      addAction={{ label: "Add tasting", onPress: () => openNewEntry() }}
+      actions={
+        <AppButton
+          icon="bookmark-multiple-outline"
+          onPress={() => router.navigate("/collections")}
+        >
+          Collections
+        </AppButton>
+      }
+    >
+      <FilterChips />
+      <RecordList
+        data={entries}
+        scrollResetKey={filters}
+        ListHeaderComponent={JournalListHeader}
+        ListEmptyComponent={<JournalEmptyView onAdd={openNewEntry} />}
+        renderItem={({ item }) => (
+          <SwipeableRow
+            record={item}
+            onEdit={() => openEntryEditor(item)}
+            onDelete={() => setEntryToDelete(item)}
+            renderRow={(isSwiped) => (
+              <EntryRow entry={item} disabled={isSwiped} />
+            )}
+          />
+        )}
+      />
+      {entryToDelete && (
+        <DeleteEntryDialog
+          entry={entryToDelete}
+          onConfirm={() => runWrite(deleteEntry(entryToDelete.id))}
+          onClose={() => setEntryToDelete(null)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

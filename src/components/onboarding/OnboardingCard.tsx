@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { Image, StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { ContentScrollView } from "../ContentScrollView";
+import { MutedText } from "../MutedText";
+import { ScreenLayout } from "../ScreenLayout";
+import { SectionCard } from "../SectionCard";
+
+type OnboardingCardProps = {
+  title: string;
+  message: string;
+  children?: ReactNode;
+};
+
+export function OnboardingCard({
+  title,
+  message,
+  children,
+}: OnboardingCardProps) {
+  return (
+    <ScreenLayout>
+      <ContentScrollView isCentered>
+        <View style={styles.container}>
+          <SectionCard style={styles.card}>
+            <Image
+              aria-hidden
+              alt=""
+              source={require("../../../assets/images/icon.png")}
+              style={styles.logo}
+            />
+            <Text
+              role="heading"
+              variant="headlineMedium"
+              style={layout.centeredText}
+            >
+              {title}
+            </Text>
+            <MutedText variant="bodyLarge" style={styles.message}>
+              {message}
+            </MutedText>
+            {children}
+          </SectionCard>
+        </View>
+      </ContentScrollView>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: "100%", maxWidth: 420, alignSelf: "center" },
+  card: { paddingVertical: SPACING.xl, paddingHorizontal: 20, gap: SPACING.md },
+  logo: {
+    width: 88,
+    height: 88,
+    alignSelf: "center",
+    marginVertical: SPACING.sm,
+    borderRadius: 20,
+  },
+  message: { marginBottom: SPACING.md, textAlign: "center" },
+});

@@ -1,0 +1,26 @@
+import { useWrite } from "@/hooks/use-write";
+import { loadExamples } from "@/store/entries/example-thunks";
+import { completeOnboarding } from "@/store/settings/settings-thunks";
+import { AppButton } from "../AppButton";
+import { OnboardingCard } from "./OnboardingCard";
+
+export function WelcomeScreen() {
+  const runWrite = useWrite();
+  return (
+    <OnboardingCard
+      title="Welcome"
+      message="Score the nose, palate and finish of anything you taste, with no account and no signal needed. Six examples show how, and you can remove them any time."
+    >
+      <AppButton
+        mode="contained"
+        compact
+        onPress={() => runWrite(loadExamples())}
+      >
+        Load example journal
+      </AppButton>
+      <AppButton mode="outlined" onPress={() => runWrite(completeOnboarding())}>
+        Start empty
+      </AppButton>
+    </OnboardingCard>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from "react";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { AppIconButton } from "../AppIconButton";
+import { ConfirmationDialog } from "../ConfirmationDialog";
+import { ScreenLayout } from "../ScreenLayout";
+import { FreeTierBanner } from "./FreeTierBanner";
+
+type ProDetailScreenProps = {
+  title: string;
+  editLabel: string;
+  onEdit: () => void;
+  deleteTitle: string;
+  deleteMessage: string;
+  onDelete: () => void;
+  children: ReactNode;
+};
+
+/** The screen of a bottle or a collection, which is read-only without Pro. */
+export function ProDetailScreen({
+  title,
+  editLabel,
+  onEdit,
+  deleteTitle,
+  deleteMessage,
+  onDelete,
+  children,
+}: ProDetailScreenProps) {
+  const isPro = useAppSelector(selectIsPro);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  return (
+    <ScreenLayout
+      title={title}
+      hasBackButton
+      actions={
+        isPro && (
+          <>
+            <AppIconButton
+              icon="trash-can-outline"
+              label="Delete"
+              onPress={() => setIsConfirmingDelete(true)}
+            />
+            <AppIconButton
+              icon="pencil-outline"
+              label={editLabel}
+              onPress={onEdit}
+            />
+          </>
+        )
+      }
+    >
+      <FreeTierBanner />
+      {children}
+      {isConfirmingDelete && (
+        <ConfirmationDialog
+          title={deleteTitle}
+          message={deleteMessage}
+          confirmLabel="Delete"
+          onConfirm={onDelete}
+          onClose={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,61 @@
+import { useDeferredValue, useState } from "react";
+import { Keyboard } from "react-native";
+import { useAppSelector } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
+import { filterEntries, parseQuery } from "@/lib/search/entry-search";
+import { selectFilteredEntries, selectFilters } from "@/store/filters-slice";
+import { recordSearch } from "@/store/settings/settings-thunks";
+import { EntryRow } from "../entry/EntryRow";
+import { FilterChips } from "../journal/FilterChips";
+import { NoMatchesView } from "../journal/NoMatchesView";
+import { RecordList } from "../RecordList";
+import { ScreenLayout } from "../ScreenLayout";
+import { SearchInput } from "./SearchInput";
+import { SearchShortcuts } from "./SearchShortcuts";
+
+export function SearchScreen() {
+  const [query, setQuery] = useState("");
+  // The field shows each keystroke at once, and the results follow.
+  const deferredQuery = useDeferredValue(query);
+  const terms = parseQuery(deferredQuery);
+  const entries = useAppSelector(selectFilteredEntries);
+  const filters = useAppSelector(selectFilters);
+  const runWrite = useWrite();
+
+  function submitQuery(submittedQuery: string) {
+    Keyboard.dismiss();
+    void runWrite(recordSearch(submittedQuery));
+  }
+
+  return (
+    <ScreenLayout isTab title="Search">
+      <SearchInput
+        query={query}
+        onChange={setQuery}
+        onSubmit={() => submitQuery(query)}
+      />
+      <FilterChips />
+      {terms.length === 0 ? (
+        <SearchShortcuts onPick={setQuery} />
+      ) : (
+        <RecordList
+          data={filterEntries(entries, terms)}
+          scrollResetKey={JSON.stringify([terms, filters])}
+          ListEmptyComponent={
+            <NoMatchesView
+              message="Check the spelling, or try fewer words."
+              onClear={() => setQuery("")}
+            />
+          }
+          renderItem={({ item }) => (
+            <EntryRow
+              entry={item}
+              searchTerms={terms}
+              onOpen={() => submitQuery(deferredQuery)}
+            />
+          )}
+        />
+      )}
+    </ScreenLayout>
+  );
+}

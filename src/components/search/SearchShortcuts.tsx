@@ -1,0 +1,50 @@
+import { View } from "react-native";
+import { useHistoryIndex } from "@/hooks/use-history-index";
+import { useAppSelector } from "@/hooks/use-store";
+import { findTopTags } from "@/lib/history/suggestions";
+import { selectRecentSearches } from "@/store/settings/settings-slice";
+import { layout } from "@/styles/layout";
+import { AppChip } from "../AppChip";
+import { ContentScrollView } from "../ContentScrollView";
+import { EmptyListView } from "../EmptyListView";
+import { SectionCard } from "../SectionCard";
+
+/** What the Search tab offers before anything is typed. */
+export function SearchShortcuts({
+  onPick,
+}: {
+  onPick: (query: string) => void;
+}) {
+  const recentSearches = useAppSelector(selectRecentSearches);
+  const topTags = findTopTags(useHistoryIndex());
+  const sections = [
+    { title: "Recent searches", icon: "history", queries: recentSearches },
+    { title: "Top tags", icon: "tag-outline", queries: topTags },
+  ].filter(({ queries }) => queries.length > 0);
+
+  return (
+    <ContentScrollView>
+      {sections.length === 0 && (
+        <EmptyListView
+          icon="magnify"
+          title="Find any tasting"
+          message="Search by drink, producer, flavor, tag, occasion or a word from your notes."
+        />
+      )}
+      {sections.map(({ title, icon, queries }) => (
+        <SectionCard key={title} title={title}>
+          <View style={layout.chipRow}>
+            {queries.map((query) => (
+              <AppChip
+                key={query}
+                icon={icon}
+                label={query}
+                onPress={() => onPick(query)}
+              />
+            ))}
+          </View>
+        </SectionCard>
+      ))}
+    </ContentScrollView>
+  );
+}

@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useSnackbar } from "@/hooks/use-snackbar";
+import { useAppSelector } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
+import { selectHasExamples } from "@/store/entries/entries-slice";
+import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
+import { LabeledRow } from "../LabeledRow";
+import { SectionCard } from "../SectionCard";
+import { DeleteAllDialog } from "./DeleteAllDialog";
+import { ExportRow } from "./ExportRow";
+
+const EXAMPLE_ACTIONS = {
+  remove: {
+    icon: "lightbulb-off-outline",
+    title: "Remove examples",
+    createWrite: removeExamples,
+    confirmation: "Examples removed",
+  },
+  load: {
+    icon: "lightbulb-outline",
+    title: "Load example journal",
+    createWrite: loadExamples,
+    confirmation: "Examples added to your Journal",
+  },
+};
+
+export function DataSection() {
+  const exampleAction =
+    EXAMPLE_ACTIONS[useAppSelector(selectHasExamples) ? "remove" : "load"];
+  const runWrite = useWrite();
+  const showSnackbar = useSnackbar();
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  async function runExampleAction() {
+    if (await runWrite(exampleAction.createWrite()))
+      showSnackbar(exampleAction.confirmation);
+  }
+
+  return (
+    <SectionCard title="Your data" isList>
+      <ExportRow />
+      <LabeledRow
+        icon={exampleAction.icon}
+        title={exampleAction.title}
+        onPress={runExampleAction}
+      />
+      <LabeledRow
+        icon="trash-can-outline"
+        title="Delete all data"
+        isDestructive
+        onPress={() => setIsConfirmingDelete(true)}
+      />
+      {isConfirmingDelete && (
+        <DeleteAllDialog onClose={() => setIsConfirmingDelete(false)} />
+      )}
+    </SectionCard>
+  );
+}

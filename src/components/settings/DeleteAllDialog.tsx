@@ -1,0 +1,36 @@
+import { useSnackbar } from "@/hooks/use-snackbar";
+import { useAppDispatch } from "@/hooks/use-store";
+import { playHaptic } from "@/services/haptics";
+import { deleteAllData, eraseResidualData } from "@/store/journal-thunks";
+import { TextPromptDialog } from "../TextPromptDialog";
+
+const CONFIRMATION_WORD = "DELETE";
+
+export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const showSnackbar = useSnackbar();
+
+  async function submitDeletion() {
+    const result = await dispatch(deleteAllData());
+    if (result.ok) {
+      playHaptic("delete");
+      const eraseResult = await dispatch(eraseResidualData());
+      showSnackbar(eraseResult.ok ? "All data deleted" : eraseResult.message);
+    }
+    return result;
+  }
+
+  return (
+    <TextPromptDialog
+      title="Delete all data?"
+      message="Every tasting, draft, bottle and collection will be deleted for good. Your subscription is not affected."
+      label={`Type ${CONFIRMATION_WORD} to confirm`}
+      autoCapitalize="characters"
+      submitLabel="Delete"
+      isDestructive
+      canSubmit={(text) => text.trim() === CONFIRMATION_WORD}
+      onSubmit={submitDeletion}
+      onClose={onClose}
+    />
+  );
+}

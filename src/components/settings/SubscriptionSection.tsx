@@ -1,0 +1,74 @@
+import { useExclusiveTask } from "@/hooks/use-exclusive-task";
+import { useProGate } from "@/hooks/use-pro-gate";
+import { useServices } from "@/hooks/use-services";
+import { useSnackbar } from "@/hooks/use-snackbar";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import {
+  formatEntryUsage,
+  UNCONFIRMED_SUBSCRIPTION_MESSAGE,
+} from "@/lib/entitlement";
+import { selectProStatus } from "@/store/entitlement/entitlement-slice";
+import { restorePurchases } from "@/store/entitlement/entitlement-thunks";
+import { selectOwnEntryCount } from "@/store/entries/entries-slice";
+import { LabeledRow } from "../LabeledRow";
+import { BILLING_MESSAGES } from "../paywall/billing-messages";
+import { SectionCard } from "../SectionCard";
+
+export function SubscriptionSection() {
+  const dispatch = useAppDispatch();
+  const { billing } = useServices();
+  const proStatus = useAppSelector(selectProStatus);
+  const ownEntryCount = useAppSelector(selectOwnEntryCount);
+  const requireAccess = useProGate();
+  const showSnackbar = useSnackbar();
+  const { isRunning, runTask } = useExclusiveTask();
+
+  function startRestore() {
+    return runTask(async () =>
+      showSnackbar(BILLING_MESSAGES[await dispatch(restorePurchases())]),
+    );
+  }
+
+  function openManagement() {
+    return billing
+      .openSubscriptionManagement()
+      .catch(() => showSnackbar(BILLING_MESSAGES.unreachable));
+  }
+
+  return (
+    <SectionCard title="Subscription" isList>
+      {proStatus === "active" ? (
+        <LabeledRow
+          icon="check-decagram"
+          title="Palatebook Pro"
+          description="Active"
+        />
+      ) : (
+        <LabeledRow
+          icon="star-outline"
+          title="Free plan"
+          description={
+            proStatus === "unconfirmed"
+              ? UNCONFIRMED_SUBSCRIPTION_MESSAGE
+              : `${formatEntryUsage(ownEntryCount)} used`
+          }
+          trailingIcon="chevron-right"
+          onPress={() => requireAccess()}
+        />
+      )}
+      <LabeledRow
+        icon="restore"
+        title="Restore purchases"
+        description={isRunning ? "Contacting the store…" : undefined}
+        disabled={isRunning}
+        onPress={startRestore}
+      />
+      <LabeledRow
+        icon="credit-card-outline"
+        title="Manage subscription"
+        trailingIcon="open-in-new"
+        onPress={openManagement}
+      />
+    </SectionCard>
+  );
+}
