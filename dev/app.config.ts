@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   experiments,
   extra,
   platforms: ["ios", "android", "web"],
-  web: { output: "single" },
+  web: { output: "single", favicon: "../assets/images/favicon.png" },
 };
 
 export default config;

@@ -1,0 +1,21 @@
+// Fast Refresh on web requires this import to be first.
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { Platform } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { PalatebookApp } from "@/PalatebookApp";
+import { createDevEnvironment } from "./dev-environment";
+import { DevPanel } from "./DevPanel";
+import { parseLaunchOptions } from "./launch-options";
+
+const queryString = Platform.OS === "web" ? window.location.search : "";
+const environment = createDevEnvironment(parseLaunchOptions(queryString));
+
+registerRootComponent(function DevRoot() {
+  return (
+    <SafeAreaProvider>
+      <DevPanel environment={environment} />
+      <PalatebookApp services={environment.services} />
+    </SafeAreaProvider>
+  );
+});
