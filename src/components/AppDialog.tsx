@@ -9,6 +9,8 @@ type AppDialogProps = {
   onDismiss?: () => void;
   /** Aligns the dialog to the top, because Paper's Dialog does not avoid the keyboard. */
   hasTextField?: boolean;
+  /** Uses the whole width of a small screen. */
+  isFullWidth?: boolean;
   children: ReactNode;
 };
 
@@ -17,6 +19,7 @@ export function AppDialog({
   title,
   onDismiss,
   hasTextField,
+  isFullWidth,
   children,
 }: AppDialogProps) {
   useEffect(() => {
@@ -29,7 +32,11 @@ export function AppDialog({
         visible
         dismissable={onDismiss !== undefined}
         onDismiss={onDismiss}
-        style={[styles.dialog, hasTextField && styles.topAligned]}
+        style={[
+          styles.dialog,
+          hasTextField && styles.topAligned,
+          isFullWidth && styles.fullWidth,
+        ]}
       >
         <View
           role="dialog"
@@ -56,6 +63,7 @@ const styles = StyleSheet.create({
     marginHorizontal: 0,
     borderRadius: RADIUS.card,
   },
+  fullWidth: { width: "100%", maxWidth: 350, maxHeight: "100%" },
   topAligned: { marginTop: SPACING.lg, marginBottom: "auto" },
   content: {
     flexShrink: 1,

@@ -1,5 +1,4 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ComponentProps, PropsWithChildren } from "react";
 import { useColorScheme, View } from "react-native";
@@ -21,34 +20,18 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
   ),
 };
 
-/** Gives Paper, the navigator and the status bar the theme of the system's color scheme. */
+/** Gives Paper and the status bar the theme of the system's color scheme. */
 export function AppThemeProvider({ children }: PropsWithChildren) {
   const theme = THEMES[useColorScheme() === "dark" ? "dark" : "light"];
-  const { primary, background, surface, onSurface, outlineVariant, error } =
-    theme.colors;
-  const navigationTheme = {
-    dark: theme.dark,
-    fonts: DefaultTheme.fonts,
-    colors: {
-      primary,
-      background,
-      card: surface,
-      text: onSurface,
-      border: outlineVariant,
-      notification: error,
-    },
-  };
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <ThemeProvider value={navigationTheme}>
-        <StatusBar style="auto" />
-        <View
-          role="main"
-          style={[layout.fill, { backgroundColor: background }]}
-        >
-          {children}
-        </View>
-      </ThemeProvider>
+      <StatusBar style="auto" />
+      <View
+        role="main"
+        style={[layout.fill, { backgroundColor: theme.colors.background }]}
+      >
+        {children}
+      </View>
     </PaperProvider>
   );
 }

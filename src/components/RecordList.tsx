@@ -3,7 +3,8 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef } from "react";
 import { StyleSheet } from "react-native";
 
 // The last row scrolls clear of the add button.
@@ -26,9 +27,16 @@ export function RecordList<Item extends { id: string }>({
 }: RecordListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
 
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [scrollResetKey]);
+  const appliedKeyRef = useRef(scrollResetKey);
+
+  // A list on a hidden screen ignores scroll commands, so the reset waits for focus.
+  useFocusEffect(
+    useCallback(() => {
+      if (appliedKeyRef.current === scrollResetKey) return;
+      appliedKeyRef.current = scrollResetKey;
+      listRef.current?.scrollToTop({ animated: false });
+    }, [scrollResetKey]),
+  );
 
   return (
     <FlashList

@@ -3,6 +3,9 @@ import type { ScrollView, View } from "react-native";
 import { SPACING } from "@/styles/tokens";
 import { useRequiredContext } from "./use-required-context";
 
+// An anchor this close to the top is in view from offset 0, even above the keyboard.
+const TOP_REGION_HEIGHT = 180;
+
 function createScrollAnchors() {
   const anchorsByName = new Map<string, View>();
   let scrollView: ScrollView | null = null;
@@ -18,11 +21,11 @@ function createScrollAnchors() {
     },
     scrollToAnchor(name: string) {
       if (!contentView) return;
-      anchorsByName
-        .get(name)
-        ?.measureLayout(contentView, (_x, y) =>
-          scrollView?.scrollTo({ y: Math.max(0, y - SPACING.xl) }),
-        );
+      anchorsByName.get(name)?.measureLayout(contentView, (_x, y) =>
+        scrollView?.scrollTo({
+          y: y < TOP_REGION_HEIGHT ? 0 : y - SPACING.md,
+        }),
+      );
     },
   };
 }

@@ -1,12 +1,8 @@
 import { max } from "date-fns/max";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { Keyboard, View } from "react-native";
-import {
-  DatePickerModal,
-  en,
-  registerTranslation,
-} from "react-native-paper-dates";
+import { StyleSheet, View } from "react-native";
+import { Calendar, en, registerTranslation } from "react-native-paper-dates";
 import { useServices } from "@/hooks/use-services";
 import {
   formatCalendarDate,
@@ -14,7 +10,11 @@ import {
   toCalendarDate,
 } from "@/lib/dates";
 import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { AppButton } from "../AppButton";
 import { AppChip } from "../AppChip";
+import { AppDialog } from "../AppDialog";
+import { DialogButtons } from "../DialogButtons";
 import { MutedText } from "../MutedText";
 
 registerTranslation("en", en);
@@ -36,13 +36,10 @@ export function DateInput({ label, value, onChange, onClear }: DateInputProps) {
     recentDates.every(({ calendarDate }) => calendarDate !== value);
   const selectedDate = value === null ? currentTime : parseISO(value);
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsPickerOpen(true);
-  }
+  const closePicker = () => setIsPickerOpen(false);
 
-  function confirmDate({ date }: { date: Date | undefined }) {
-    setIsPickerOpen(false);
+  function pickDate({ date }: { date: Date | undefined }) {
+    closePicker();
     if (date) onChange(toCalendarDate(date));
   }
 
@@ -62,26 +59,38 @@ export function DateInput({ label, value, onChange, onClear }: DateInputProps) {
           icon="calendar-outline"
           label={isOtherDate ? formatCalendarDate(value) : "Pick a date"}
           isSelected={isOtherDate}
-          onPress={openPicker}
+          onPress={() => setIsPickerOpen(true)}
         />
         {onClear && value !== null && (
           <AppChip icon="close" label="Clear date" onPress={onClear} />
         )}
       </View>
       {isPickerOpen && (
-        <DatePickerModal
-          visible
-          locale="en"
-          mode="single"
-          label={label}
-          saveLabel="Done"
-          date={selectedDate}
-          // A date stored in a time zone further east can be later than today.
-          validRange={{ endDate: max([currentTime, selectedDate]) }}
-          onConfirm={confirmDate}
-          onDismiss={() => setIsPickerOpen(false)}
-        />
+        <AppDialog title={label} isFullWidth onDismiss={closePicker}>
+          <View style={styles.calendar}>
+            <Calendar
+              locale="en"
+              mode="single"
+              date={selectedDate}
+              // A date stored in a time zone further east can be later than today.
+              validRange={{ endDate: max([currentTime, selectedDate]) }}
+              onChange={pickDate}
+            />
+          </View>
+          <DialogButtons>
+            <AppButton onPress={closePicker}>Close</AppButton>
+          </DialogButtons>
+        </AppDialog>
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // The height of a month that spans six weeks.
+  calendar: {
+    height: 416,
+    marginHorizontal: -SPACING.xl,
+    marginVertical: -SPACING.md,
+  },
+});

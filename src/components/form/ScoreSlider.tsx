@@ -45,13 +45,13 @@ export function ScoreSlider({
         </Text>
         {score !== null && (
           <AppIconButton
-            icon="close-circle-outline"
+            icon="close"
             label={`Clear ${accessibleName}`}
             onPress={() => changeScore(null)}
           />
         )}
         <AppIconButton
-          icon="minus"
+          icon="minus-circle-outline"
           label={`Decrease ${accessibleName}`}
           onPress={() => changeScore(stepScore(score, -1))}
         />
@@ -64,7 +64,7 @@ export function ScoreSlider({
           {formatScore(score)}
         </Text>
         <AppIconButton
-          icon="plus"
+          icon="plus-circle-outline"
           label={`Increase ${accessibleName}`}
           onPress={() => changeScore(stepScore(score, 1))}
         />

@@ -58,16 +58,27 @@ export function parseQuery(query: string): string[] {
   );
 }
 
+type FilterResult = { terms: string[]; matchingEntries: readonly Entry[] };
+
+const latestResultByList = new WeakMap<readonly Entry[], FilterResult>();
+
 /** The entries that contain every term. This is the prefilter for findFieldMatches. */
 export function filterEntries(
   entries: readonly Entry[],
   terms: string[],
 ): readonly Entry[] {
-  return terms.reduce(
-    (matchingEntries, term) =>
-      matchingEntries.filter((entry) => getSearchText(entry).includes(term)),
-    entries,
+  // Typing usually extends the query, and then only the previous matches can still match.
+  const previous = latestResultByList.get(entries);
+  const isExtension = previous?.terms.every((previousTerm) =>
+    terms.some((term) => term.includes(previousTerm)),
   );
+  const matchingEntries = terms.reduce(
+    (candidates, term) =>
+      candidates.filter((entry) => getSearchText(entry).includes(term)),
+    previous && isExtension ? previous.matchingEntries : entries,
+  );
+  latestResultByList.set(entries, { terms, matchingEntries });
+  return matchingEntries;
 }
 
 /** Replaces the two operators that Fuse parses inside a quoted term with noncharacters of equal length. */

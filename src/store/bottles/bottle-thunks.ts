@@ -9,7 +9,6 @@ import {
   createProWrite,
   parseInput,
   requireRecord,
-  WriteRejectedError,
   type WriteThunk,
 } from "../write-path";
 import { bottleSaved, selectBottleById } from "./bottles-slice";
@@ -31,7 +30,7 @@ export function saveBottle(
   });
 }
 
-/** Relative to the stored quantity, so each of several rapid calls counts. */
+/** Relative to the stored quantity, so each of several rapid calls counts; it stops at 0. */
 export function changeBottleQuantity(
   bottleId: string,
   change: 1 | -1,
@@ -41,8 +40,6 @@ export function changeBottleQuantity(
       selectBottleById(state, bottleId),
       "bottle",
     );
-    if (storedBottle.quantity + change < 0)
-      throw new WriteRejectedError("invalid", "There are none left to open.");
     const bottle = {
       ...storedBottle,
       quantity: stepQuantity(storedBottle.quantity, change),

@@ -6,6 +6,7 @@ import {
 import { compareBottles } from "@/lib/ordering";
 import type { Bottle } from "@/lib/types";
 import { allDataDeleted, bottleDeleted, journalLoaded } from "../events";
+import { findEntity } from "../find-entity";
 
 const adapter = createEntityAdapter<Bottle>({ sortComparer: compareBottles });
 
@@ -27,8 +28,7 @@ export const bottlesSlice = createSlice({
       .addCase(allDataDeleted, (state) => adapter.removeAll(state)),
   selectors: {
     selectBottles: adapter.getSelectors().selectAll,
-    selectBottleById: (state, bottleId: string | null | undefined) =>
-      bottleId ? state.entities[bottleId] : undefined,
+    selectBottleById: findEntity<Bottle>,
   },
 });
 

@@ -14,6 +14,7 @@ import {
   examplesRemoved,
   journalLoaded,
 } from "../events";
+import { findEntity } from "../find-entity";
 
 const adapter = createEntityAdapter<Collection>({ sortComparer: compareNames });
 
@@ -45,8 +46,7 @@ export const collectionsSlice = createSlice({
       ),
   selectors: {
     selectCollections: adapter.getSelectors().selectAll,
-    selectCollectionById: (state, collectionId: string | null) =>
-      collectionId ? state.entities[collectionId] : undefined,
+    selectCollectionById: findEntity<Collection>,
   },
 });
 

@@ -11,13 +11,13 @@ import {
   entrySaved,
   journalLoaded,
 } from "../events";
+import { findEntity } from "../find-entity";
 
 const adapter = createEntityAdapter({
   selectId: (draft: EntryDraft) => draft.entryId,
   sortComparer: (left, right) =>
     compareDescending(left.updatedAt, right.updatedAt),
 });
-const { selectAll, selectById } = adapter.getSelectors();
 
 export const draftsSlice = createSlice({
   name: "drafts",
@@ -44,9 +44,8 @@ export const draftsSlice = createSlice({
       )
       .addCase(allDataDeleted, (state) => adapter.removeAll(state)),
   selectors: {
-    selectDrafts: selectAll,
-    selectDraftByEntryId: (state, entryId: string): EntryDraft | undefined =>
-      selectById(state, entryId),
+    selectDrafts: adapter.getSelectors().selectAll,
+    selectDraftByEntryId: findEntity<EntryDraft>,
   },
 });
 
