@@ -7,19 +7,13 @@ import {
   stepScore,
   UNSET_SCORES,
 } from "@/lib/scores";
+import { SCORE_ARBITRARIES } from "../helpers/factories";
 
 function createScores(nose, palate = null, finish = null) {
   return { nose, palate, finish };
 }
 
-const scoreArbitrary = fc.option(
-  fc.integer({ min: 0, max: 20 }).map((halfCount) => halfCount / 2),
-);
-const scoresArbitrary = fc.record({
-  nose: scoreArbitrary,
-  palate: scoreArbitrary,
-  finish: scoreArbitrary,
-});
+const scoresArbitrary = fc.record(SCORE_ARBITRARIES);
 
 describe("computeOverallScore", () => {
   it.each([

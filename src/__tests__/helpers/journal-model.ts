@@ -1,0 +1,290 @@
+import { millisecondsInDay } from "date-fns/constants";
+import {
+  changeBottleQuantity,
+  deleteBottle,
+  saveBottle,
+} from "@/store/bottles/bottle-thunks";
+import {
+  deleteCollection,
+  saveCollection,
+  setMembership,
+} from "@/store/collections/collection-thunks";
+import {
+  discardDraft,
+  flushDraft,
+  stageDraft,
+} from "@/store/drafts/draft-thunks";
+import {
+  purchasePlan,
+  restorePurchases,
+} from "@/store/entitlement/entitlement-thunks";
+import { deleteEntry, saveEntry } from "@/store/entries/entry-thunks";
+import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
+import { deleteAllData } from "@/store/journal-thunks";
+import { recordSearch } from "@/store/settings/settings-thunks";
+import {
+  createBottleValues,
+  createEntryValues,
+  createId,
+  createItemValues,
+} from "./factories";
+
+/** The journal's rules in plain maps, independent of the store and of SQL. */
+export function createModel() {
+  return {
+    ownEntries: new Map(),
+    exampleIds: new Set(),
+    draftNames: new Map(),
+    quantities: new Map(),
+    collections: new Map(),
+    proUntilMs: 0,
+  };
+}
+
+export function projectState({
+  entries,
+  drafts,
+  bottles,
+  collections,
+  settings,
+}) {
+  const projectEntities = ({ entities }, projectEntity) =>
+    new Map(
+      Object.entries(entities).map(([id, entity]) => [
+        id,
+        projectEntity(entity),
+      ]),
+    );
+  return {
+    ownEntries: new Map(
+      entries
+        .filter(({ isExample }) => !isExample)
+        .map(({ id, name, bottleId, flightItems }) => [
+          id,
+          { name, bottleId, itemCount: flightItems.length },
+        ]),
+    ),
+    exampleIds: new Set(
+      entries.filter(({ isExample }) => isExample).map(({ id }) => id),
+    ),
+    draftNames: projectEntities(drafts, ({ values }) => values.name),
+    quantities: projectEntities(bottles, ({ quantity }) => quantity),
+    collections: projectEntities(collections, ({ name, entryIds }) => ({
+      name,
+      entryIds: new Set(entryIds),
+    })),
+    proUntilMs: settings.proActive
+      ? Date.parse(settings.proCheckedAt) + 7 * millisecondsInDay
+      : 0,
+  };
+}
+
+function removeModelEntry(model, entryId) {
+  model.ownEntries.delete(entryId);
+  model.exampleIds.delete(entryId);
+  for (const { entryIds } of model.collections.values())
+    entryIds.delete(entryId);
+}
+
+function toWrite(billingThunk) {
+  return async (dispatch) =>
+    (await dispatch(billingThunk)) === "storage-failed"
+      ? { ok: false, reason: "storage" }
+      : { ok: true };
+}
+
+/**
+ * Every write with random arguments. isAllowed is the model's prediction (true when
+ * omitted), updateModel applies a committed write, and weight is its relative frequency.
+ */
+export function listCommands(model, app, pickItem) {
+  const isPro = app.device.timeMs <= model.proUntilMs;
+  const entryId = pickItem([
+    createId(),
+    ...model.ownEntries.keys(),
+    ...model.exampleIds,
+    ...model.draftNames.keys(),
+  ]);
+  const bottleId = pickItem(["bottle-1", "bottle-2", "bottle-3"]);
+  const collectionId = pickItem([
+    "collection-1",
+    "collection-2",
+    "collection-3",
+  ]);
+  const collection = model.collections.get(collectionId);
+  const name = pickItem([
+    "Rosé",
+    "ROSÉ",
+    "O'Hara; --",
+    "酒🍷",
+    "Stout",
+    "Fino",
+    "",
+  ]);
+  const quantity = pickItem([0, 1, 2, 999]);
+  const change = pickItem([1, -1]);
+
+  function createSaveCommand(id, weight) {
+    const storedEntry = model.ownEntries.get(id);
+    const flightItems = Array.from({ length: pickItem([0, 0, 1, 4]) }, () =>
+      createItemValues({ nose: pickItem([0, 7.5]) }),
+    );
+    const values = createEntryValues({
+      name,
+      flightItems,
+      category: flightItems.length > 0 ? "flight" : "beer",
+      palate: pickItem([null, 0, 9.5]),
+      tastedOn: pickItem(["2026-01-01", "2027-01-07"]),
+      bottleId: pickItem([null, null, null, bottleId]),
+    });
+    const linkedBottleId = model.quantities.has(values.bottleId)
+      ? values.bottleId
+      : null;
+    const needsPro =
+      (!storedEntry && model.ownEntries.size >= 25) ||
+      linkedBottleId !== (storedEntry?.bottleId ?? null);
+    return {
+      weight,
+      write: saveEntry(id, values),
+      isAllowed: name !== "" && (isPro || !needsPro),
+      updateModel() {
+        model.ownEntries.set(id, {
+          name,
+          bottleId: linkedBottleId,
+          itemCount: flightItems.length,
+        });
+        model.exampleIds.delete(id);
+        model.draftNames.delete(id);
+      },
+    };
+  }
+
+  return {
+    createEntry: createSaveCommand(createId(), 90),
+    editEntry: createSaveCommand(entryId, 40),
+    deleteEntry: {
+      weight: model.ownEntries.size > 30 ? 120 : 20,
+      write: deleteEntry(entryId),
+      updateModel() {
+        removeModelEntry(model, entryId);
+        model.draftNames.delete(entryId);
+      },
+    },
+    writeDraft: {
+      weight: 30,
+      write(dispatch) {
+        dispatch(stageDraft(entryId, createEntryValues({ name })));
+        return dispatch(flushDraft(entryId));
+      },
+      updateModel: () => model.draftNames.set(entryId, name),
+    },
+    discardDraft: {
+      weight: 15,
+      write: discardDraft(entryId),
+      updateModel: () => model.draftNames.delete(entryId),
+    },
+    loadExamples: {
+      weight: 10,
+      write: loadExamples(),
+      updateModel() {
+        if (model.exampleIds.size > 0) return;
+        model.exampleIds = projectState(app.getState()).exampleIds;
+        expect(model.exampleIds.size).toBe(6);
+      },
+    },
+    removeExamples: {
+      weight: 8,
+      write: removeExamples(),
+      updateModel: () =>
+        model.exampleIds.forEach((id) => removeModelEntry(model, id)),
+    },
+    saveBottle: {
+      weight: 20,
+      write: saveBottle(
+        bottleId,
+        createBottleValues({ quantity: String(quantity) }),
+      ),
+      isAllowed: isPro,
+      updateModel: () => model.quantities.set(bottleId, quantity),
+    },
+    changeQuantity: {
+      weight: 15,
+      write: changeBottleQuantity(bottleId, change),
+      isAllowed: isPro && model.quantities.has(bottleId),
+      updateModel: () =>
+        model.quantities.set(
+          bottleId,
+          Math.max(0, Math.min(999, model.quantities.get(bottleId) + change)),
+        ),
+    },
+    deleteBottle: {
+      weight: 8,
+      write: deleteBottle(bottleId),
+      isAllowed: isPro,
+      updateModel() {
+        model.quantities.delete(bottleId);
+        for (const entry of model.ownEntries.values())
+          if (entry.bottleId === bottleId) entry.bottleId = null;
+      },
+    },
+    saveCollection: {
+      weight: 20,
+      write: saveCollection(collectionId, name),
+      isAllowed:
+        isPro &&
+        name !== "" &&
+        ![...model.collections].some(
+          ([id, other]) =>
+            id !== collectionId &&
+            other.name.toLowerCase() === name.toLowerCase(),
+        ),
+      updateModel: () =>
+        model.collections.set(collectionId, {
+          name,
+          entryIds: collection?.entryIds ?? new Set(),
+        }),
+    },
+    addMember: {
+      weight: 25,
+      write: setMembership({ collectionId, entryId }, true),
+      isAllowed:
+        isPro &&
+        collection !== undefined &&
+        (model.ownEntries.has(entryId) || model.exampleIds.has(entryId)),
+      updateModel: () => collection.entryIds.add(entryId),
+    },
+    removeMember: {
+      weight: 15,
+      write: setMembership({ collectionId, entryId }, false),
+      isAllowed: isPro && collection !== undefined,
+      updateModel: () => collection.entryIds.delete(entryId),
+    },
+    deleteCollection: {
+      weight: 5,
+      write: deleteCollection(collectionId),
+      isAllowed: isPro,
+      updateModel: () => model.collections.delete(collectionId),
+    },
+    recordSearch: { weight: 5, write: recordSearch(name) },
+    purchase: {
+      weight: 10,
+      write: toWrite(purchasePlan("yearly", new AbortController().signal)),
+      updateModel: () =>
+        (model.proUntilMs = app.device.timeMs + 7 * millisecondsInDay),
+    },
+    lapse: {
+      weight: 6,
+      write(dispatch) {
+        app.fakeStore.setSubscription("none");
+        return dispatch(toWrite(restorePurchases()));
+      },
+      updateModel: () => (model.proUntilMs = 0),
+    },
+    deleteAllData: {
+      weight: 1,
+      write: deleteAllData(),
+      updateModel: () =>
+        Object.assign(model, createModel(), { proUntilMs: model.proUntilMs }),
+    },
+  };
+}

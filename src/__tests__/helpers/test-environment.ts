@@ -1,0 +1,84 @@
+import { createBillingService } from "@/services/billing/create-billing-service";
+import { STORE_CATALOGS } from "@/services/billing/store-catalog";
+import { createAppStore } from "@/store/create-app-store";
+import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";
+import { loadJournal } from "@/store/journal-thunks";
+import { createFakeStore } from "../../../dev/billing.fake";
+import { generateEntries } from "../../../dev/generate-entries";
+import { seedDatabase } from "../../../dev/seed-database";
+import { createId, START_TIME } from "./factories";
+import { createTestDatabase } from "./test-database";
+
+/** Services on real SQLite. entryCount, when given, fills the journal and skips onboarding. */
+export async function createTestEnvironment({
+  entryCount,
+  isPro = false,
+  fileBytes,
+} = {}) {
+  const database = await createTestDatabase(fileBytes);
+  const catalog = STORE_CATALOGS.android;
+  const fakeStore = createFakeStore(catalog, {
+    subscription: isPro ? "purchased" : "none",
+  });
+  const device = {
+    timeMs: START_TIME.getTime(),
+    isOnline: true,
+    files: new Map(),
+    sharedFileNames: [],
+    openedUrls: [],
+  };
+  const services = {
+    openDatabase: database.openConnection,
+    billing: createBillingService({
+      catalog,
+      nativeModule: fakeStore.nativeModule,
+      getNetworkState: async () => ({ isConnected: device.isOnline }),
+      openUrl: async (url) => void device.openedUrls.push(url),
+    }),
+    fileSharing: {
+      writeFile: async (fileName, content) =>
+        void device.files.set(fileName, content),
+      shareFile: async (fileName) => void device.sharedFileNames.push(fileName),
+      deleteFiles: async () => device.files.clear(),
+    },
+    getCurrentTime: () => new Date(device.timeMs),
+    createId,
+  };
+  if (entryCount !== undefined) {
+    await seedDatabase(
+      await database.openConnection(),
+      () => generateEntries(entryCount, "test", START_TIME),
+      START_TIME,
+    );
+  }
+  return { database, fakeStore, device, services };
+}
+
+/** A new store on the environment's database, as after a restart. */
+export async function launchStore(environment) {
+  const { store, indexer } = createAppStore(environment.services);
+  const loadResult = await store.dispatch(loadJournal());
+  return { ...environment, ...store, indexer, loadResult };
+}
+
+export async function createTestStore(options?) {
+  const app = await launchStore(await createTestEnvironment(options));
+  await app.dispatch(checkEntitlement());
+  return app;
+}
+
+export function selectStoredState({
+  entries,
+  drafts,
+  bottles,
+  collections,
+  settings,
+}) {
+  return {
+    entries,
+    settings,
+    drafts: drafts.entities,
+    bottles: bottles.entities,
+    collections: collections.entities,
+  };
+}

@@ -1,0 +1,63 @@
+import { getScoreColors } from "@/styles/score-colors";
+import { THEMES } from "@/styles/themes";
+
+function getLuminance(hexColor) {
+  const [red, green, blue] = hexColor.match(/\w\w/g).map((digits) => {
+    const channel = Number.parseInt(digits, 16) / 255;
+    return channel <= 0.04045
+      ? channel / 12.92
+      : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function getContrastRatio(...hexColors) {
+  const luminances = hexColors.map(getLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+describe.each(Object.entries(THEMES))("%s theme", (_name, { colors }) => {
+  const surfaces = [
+    colors.background,
+    colors.surface,
+    colors.surfaceVariant,
+    colors.elevation.level3,
+  ];
+
+  it.each([
+    ["onSurface", 4.5],
+    ["onSurfaceVariant", 4.5],
+    ["primary", 4.5],
+    ["error", 4.5],
+    ["outline", 3],
+  ])("shows %s at %s:1 on every surface", (role, minRatio) => {
+    for (const surface of surfaces)
+      expect(getContrastRatio(colors[role], surface)).toBeGreaterThanOrEqual(
+        minRatio,
+      );
+  });
+
+  it.each([
+    ["onPrimary", "primary"],
+    ["onError", "error"],
+    ["onSecondaryContainer", "secondaryContainer"],
+    ["onSurfaceVariant", "primaryContainer"],
+    ["inverseOnSurface", "inverseSurface"],
+    ["inversePrimary", "inverseSurface"],
+    ["onHighlight", "highlight"],
+  ])("shows %s on %s at 4.5:1", (textRole, fillRole) => {
+    expect(
+      getContrastRatio(colors[textRole], colors[fillRole]),
+    ).toBeGreaterThanOrEqual(4.5);
+  });
+
+  it("shows every score's numeral at 4.5:1 and its bar at 3:1", () => {
+    for (let score = 0; score <= 10; score += 0.5) {
+      const { fill, text } = getScoreColors(colors, score);
+      expect(getContrastRatio(fill, text)).toBeGreaterThanOrEqual(4.5);
+      expect(
+        getContrastRatio(fill, colors.surfaceVariant),
+      ).toBeGreaterThanOrEqual(3);
+    }
+  });
+});
