@@ -1,0 +1,178 @@
+import { expect, type Locator, type Page } from "@playwright/test";
+
+const TRACK_INSET = 10;
+const MAX_SLIDER_INDEX = 21;
+const SCORE_NAMES = ["Nose", "Palate", "Finish"];
+const DRAG_STEP_COUNT = 12;
+const DRAG_END_PAUSE_MS = 200;
+
+type Name = string | RegExp;
+
+/** Operates the app by role and accessible name only, and counts its taps. */
+export class AppDriver {
+  readonly page: Page;
+  tapCount = 0;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  getByRole(role: Parameters<Page["getByRole"]>[0], name: Name) {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getButton = (name: Name) => this.getByRole("button", name);
+  getField = (name: Name) => this.getByRole("textbox", name);
+  getSlider = (name: Name) => this.getByRole("slider", name);
+  getHeading = (name: Name) => this.getByRole("heading", name);
+  getOverallScore = () => this.getByRole("group", "Overall score");
+  getSearchField = () => this.getByRole("searchbox", "Search tastings");
+  getText = (text: Name) =>
+    this.page.getByText(text, { exact: true }).filter({ visible: true });
+  getByTestId = (testId: string) =>
+    this.page.getByTestId(testId).filter({ visible: true });
+  getEntryRows = () => this.getByTestId("entry-row");
+
+  /** queryString holds the dev entry point's parameters; the default skips onboarding. */
+  async openJournal(queryString = "entryCount=0") {
+    await this.page.goto(`/?${queryString}`);
+    await expect(this.getButton("Add tasting")).toBeVisible({
+      timeout: 120_000,
+    });
+  }
+
+  async tapElement(locator: Locator, position?: { x: number; y: number }) {
+    this.tapCount += 1;
+    await locator.tap({ position });
+  }
+
+  tapButton = (name: Name) => this.tapElement(this.getButton(name));
+  tapDialogButton = (name: string) =>
+    this.tapElement(
+      this.page.getByRole("dialog").getByRole("button", { name, exact: true }),
+    );
+  openTab = (name: string) => this.tapElement(this.getByRole("tab", name));
+
+  async fillFields(textsByName: Record<string, string>) {
+    for (const [name, text] of Object.entries(textsByName))
+      await this.getField(name).fill(text);
+  }
+
+  /** Types without a tap, so the field must already have focus. */
+  async typeInFocusedField(name: string, text: string) {
+    await expect(this.getField(name)).toBeFocused();
+    await this.page.keyboard.type(text);
+  }
+
+  async getBounds(locator: Locator) {
+    await locator.scrollIntoViewIfNeeded();
+    const bounds = await locator.boundingBox();
+    if (!bounds) throw new Error(`${locator} has no bounding box.`);
+    return bounds;
+  }
+
+  async tapScore(sliderName: string, score: number) {
+    const slider = this.getSlider(sliderName);
+    const { width, height } = await this.getBounds(slider);
+    const x =
+      TRACK_INSET +
+      ((score * 2 + 1) / MAX_SLIDER_INDEX) * (width - 2 * TRACK_INSET);
+    await this.tapElement(slider, { x, y: height / 2 });
+  }
+
+  /** scores is [nose, palate, finish]; glassNumber selects a flight item. */
+  async tapScores(scores: number[], glassNumber?: number) {
+    for (const [index, score] of scores.entries()) {
+      await this.tapScore(
+        SCORE_NAMES[index] + (glassNumber ? ` of Glass ${glassNumber}` : ""),
+        score,
+      );
+    }
+  }
+
+  /** A real touch drag from the center of locator. */
+  async dragTouch(locator: Locator, deltaX: number, deltaY: number) {
+    const { x, y, width, height } = await this.getBounds(locator);
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
+      const fraction = step / DRAG_STEP_COUNT;
+      await session.send("Input.dispatchTouchEvent", {
+        type: step === 0 ? "touchStart" : "touchMove",
+        touchPoints: [
+          {
+            x: x + width / 2 + deltaX * fraction,
+            y: y + height / 2 + deltaY * fraction,
+          },
+        ],
+      });
+    }
+    // Without a pause the drag becomes a fling, and Chromium suppresses the next tap.
+    await this.page.waitForTimeout(DRAG_END_PAUSE_MS);
+    await session.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+    });
+    await session.detach();
+  }
+
+  /** Top to bottom. FlashList recycles its rows, so document order differs from screen order. */
+  listEntryNames() {
+    return this.getEntryRows().evaluateAll((rows) =>
+      rows
+        .sort(
+          (left, right) =>
+            left.getBoundingClientRect().y - right.getBoundingClientRect().y,
+        )
+        .map((row) => row.ariaLabel?.split(", ")[0]),
+    );
+  }
+
+  /** On a detail screen; scores is [nose, palate, finish]. */
+  async expectScoreBars(scores: number[], scope: Page | Locator = this.page) {
+    for (const [index, scoreName] of SCORE_NAMES.entries()) {
+      const score = scores[index];
+      const description =
+        score === undefined ? "Not scored" : `${score.toFixed(1)} out of 10`;
+      await expect(
+        scope.getByRole("group", { name: `${scoreName}: ${description}` }),
+      ).toBeVisible();
+    }
+  }
+
+  async expectTexts(...texts: Name[]) {
+    for (const text of texts) await expect(this.getText(text)).toBeVisible();
+  }
+
+  async saveEntry() {
+    await this.tapButton("Save");
+    await expect(this.getButton("Duplicate")).toBeVisible();
+  }
+
+  /** From the Journal to the Journal. */
+  async addEntry(textsByName: Record<string, string>, scores: number[] = []) {
+    await this.tapButton("Add tasting");
+    await this.fillFields(textsByName);
+    await this.tapScores(scores);
+    await this.saveEntry();
+    await this.tapButton("Back");
+  }
+
+  /** From the Cellar tab to the Cellar tab. */
+  async addBottle(textsByName: Record<string, string>) {
+    await this.tapButton("Add bottle");
+    await this.fillFields(textsByName);
+    await this.tapButton("Save");
+    await expect(this.getButton("Add bottle")).toBeVisible();
+  }
+
+  /** With the "New collection" dialog open. */
+  async submitCollectionName(name: string) {
+    await this.fillFields({ "Collection name": name });
+    await this.tapDialogButton("Create");
+  }
+
+  async tapDevPanelButtons(...names: string[]) {
+    for (const name of ["Dev panel", ...names, "Dev panel"])
+      await this.getButton(name).tap();
+  }
+}
