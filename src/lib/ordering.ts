@@ -31,6 +31,10 @@ export function findInsertionIndex<Item>(
   item: Item,
   compare: Comparator<Item>,
 ): number {
+  // Indexing a loaded journal appends nearly every item, so the end is tested first.
+  const lastItem = sortedItems.at(-1);
+  if (lastItem === undefined || compare(lastItem, item) <= 0)
+    return sortedItems.length;
   let low = 0;
   let high = sortedItems.length;
   while (low < high) {
@@ -49,9 +53,9 @@ export function takeFirstSorted<Item>(
 ): Item[] {
   const firstItems: Item[] = [];
   for (const item of items) {
-    const lastItem = firstItems[count - 1];
-    if (lastItem !== undefined && compare(lastItem, item) <= 0) continue;
-    firstItems.splice(findInsertionIndex(firstItems, item, compare), 0, item);
+    const index = findInsertionIndex(firstItems, item, compare);
+    if (index >= count) continue;
+    firstItems.splice(index, 0, item);
     firstItems.splice(count);
   }
   return firstItems;

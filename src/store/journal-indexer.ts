@@ -16,7 +16,7 @@ import {
   journalLoaded,
 } from "./events";
 
-const BATCH_SIZE = 100;
+const BATCH_SIZE = 50;
 
 export type JournalIndexer = ReturnType<typeof createJournalIndexer>;
 
@@ -78,6 +78,8 @@ export function createJournalIndexer() {
       await processInBatches(entries, BATCH_SIZE, (batch) => {
         if (entries !== loadedEntries) return;
         batch.filter(({ id }) => !changedIds.has(id)).forEach(indexEntry);
+        // The newest entries give useful suggestions before the rest are indexed.
+        if (batch[0] === entries[0]) publishIndex();
       });
       loadedEntries = [];
       publishIndex();

@@ -26,9 +26,9 @@ export function DrinkSuggestions({ form, onPick }: DrinkSuggestionsProps) {
   if (drinks.length === 0) return null;
   return (
     <View role="group" aria-label="Tasted before" style={styles.list}>
-      {drinks.map((drink) => (
+      {drinks.map((drink, index) => (
         <Pressable
-          key={drink.id}
+          key={index}
           role="button"
           onPress={() => onPick(drink)}
           style={({ pressed }) => [
