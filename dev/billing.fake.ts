@@ -17,12 +17,10 @@ export const BILLING_MODES = [
   "pending",
 ] as const;
 
-export type FakeStoreState = {
+type FakeStoreState = {
   mode: (typeof BILLING_MODES)[number];
   subscription: "none" | "pending" | "purchased";
 };
-
-export type FakeStore = ReturnType<typeof createFakeStore>;
 
 export const SLOW_RESPONSE_MS = 3_000;
 

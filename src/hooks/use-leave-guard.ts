@@ -5,8 +5,6 @@ import {
 } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 
-export type LeaveGuard = ReturnType<typeof useLeaveGuard>;
-
 /** Holds back Cancel, the back gesture and system back while hasUnsavedChanges is true. */
 export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import { countCodePoints, normalizeLine } from "./text";
 
-export const MAX_WORD_LENGTH = 30;
-export const MAX_WORD_COUNT = 20;
+const MAX_WORD_LENGTH = 30;
+const MAX_WORD_COUNT = 20;
 
 const SEPARATOR_PATTERN = /[,;\n，；、]/;
 

@@ -10,7 +10,7 @@ import {
   optionalLineSchema,
 } from "./fields";
 
-export const MAX_QUANTITY = 999;
+const MAX_QUANTITY = 999;
 
 const quantitySchema = numericTextSchema
   .refine(

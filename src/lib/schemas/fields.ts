@@ -6,8 +6,8 @@ import {
   normalizeText,
 } from "../text";
 
-export const MAX_LINE_LENGTH = 120;
-export const MAX_NOTES_LENGTH = 10_000;
+const MAX_LINE_LENGTH = 120;
+const MAX_NOTES_LENGTH = 10_000;
 const MIN_YEAR = 1800;
 
 function createTextSchema(
