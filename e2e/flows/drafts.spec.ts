@@ -87,6 +87,14 @@ test("system back asks before leaving a changed form", async ({
   await expect(app.getField("Drink name")).toHaveValue("Barolo");
 });
 
+test("Discard after system back leaves the editor", async ({ app, page }) => {
+  await app.tapButton("Add tasting");
+  await app.tapScore("Nose", 8);
+  await page.goBack();
+  await app.tapButton("Discard");
+  await app.expectTexts("No tastings yet");
+});
+
 const DRAFT_ENDING_BUTTONS = {
   Save: ["Save"],
   Discard: ["Cancel", "Discard"],

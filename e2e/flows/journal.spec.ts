@@ -101,4 +101,7 @@ test("a second tab explains that the journal is already open", async ({
   const secondPage = await context.newPage();
   await secondPage.goto("/");
   await expect(secondPage.getByText(/open in another tab/)).toBeVisible();
+  await app.page.close();
+  await secondPage.getByRole("button", { name: "Retry" }).tap();
+  await expect(secondPage.getByText("No tastings yet")).toBeVisible();
 });

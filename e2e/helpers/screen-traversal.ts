@@ -106,6 +106,9 @@ async function traverseCapture(
   });
   await app.getButton("Unlink bottle").scrollIntoViewIfNeeded();
   await visitScreen("editor-occasion");
+  await app.tapButton(/^Old Quarry Syrah/);
+  await visitScreen("bottle-picker");
+  await app.tapButton("Close");
   await app.tapButton("Pick a date");
   await visitScreen("date-picker");
   await app.tapButton("Close");
@@ -183,6 +186,15 @@ async function traverseOtherScreens(
     await visitScreen(screenName);
     await app.tapButton(closeButtonName);
   }
+
+  await app.tapDevPanelButtons("Lapse subscription", "unreachable");
+  await app.openTab("Cellar");
+  await app.expectTexts("Read-only without Pro");
+  await expect(app.getButton(/^(Add bottle|−1 opened)$/)).toHaveCount(0);
+  await visitScreen("cellar-read-only");
+  await app.tapButton("Unlock");
+  await expect(app.getButton("Retry")).toBeVisible();
+  await visitScreen("paywall-unavailable");
 
   await app.page.goto("/entries/unknown");
   await expect(app.getHeading("Tasting not found")).toBeVisible();

@@ -39,7 +39,9 @@ export function LabeledRow({
         >
           {title}
         </Text>
-        {Boolean(description) && <MutedText>{description}</MutedText>}
+        {Boolean(description) && (
+          <MutedText numberOfLines={2}>{description}</MutedText>
+        )}
       </View>
       {trailingIcon !== undefined && (
         <Icon source={trailingIcon} size={20} color={colors.onSurfaceVariant} />

@@ -14,6 +14,8 @@ type ScreenLayoutProps = Partial<ScreenAppbarProps> & {
   /** The tab bar already covers the bottom safe area. */
   isTab?: boolean;
   addAction?: { label: string; onPress: () => void };
+  /** A bar between the content and the footer, which the keyboard may cover. */
+  toolbar?: ReactNode;
   /** Buttons that stay above the keyboard. */
   footer?: ReactNode;
 };
@@ -26,6 +28,7 @@ export function ScreenLayout({
   children,
   isTab,
   addAction,
+  toolbar,
   footer,
 }: ScreenLayoutProps) {
   const styles = useStyles();
@@ -70,6 +73,7 @@ export function ScreenLayout({
           <SnackbarHost />
         </KeyboardStickyView>
       </View>
+      {toolbar && <View style={layout.column}>{toolbar}</View>}
       {footer && (
         <KeyboardStickyView
           offset={keyboardOffset}

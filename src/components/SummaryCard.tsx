@@ -7,6 +7,8 @@ import { FactList, type Fact } from "./FactList";
 import { MutedText } from "./MutedText";
 import { SectionCard } from "./SectionCard";
 
+const LONG_HEADER_LENGTH = 80;
+
 type SummaryCardProps = {
   name: string;
   subtitle: string;
@@ -21,6 +23,7 @@ export function SummaryCard({
   badge,
   facts,
 }: SummaryCardProps) {
+  const isLong = name.length + subtitle.length > LONG_HEADER_LENGTH;
   return (
     <SectionCard style={styles.card}>
       <View style={styles.header}>
@@ -30,11 +33,14 @@ export function SummaryCard({
             role="heading"
             aria-level={2}
             variant="headlineSmall"
+            style={isLong && styles.longName}
           >
             {name}
           </Text>
           {subtitle !== "" && (
-            <MutedText variant="bodyLarge">{subtitle}</MutedText>
+            <MutedText variant={isLong ? "bodyMedium" : "bodyLarge"}>
+              {subtitle}
+            </MutedText>
           )}
         </View>
         {badge}
@@ -48,5 +54,6 @@ export function SummaryCard({
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg },
   header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
+  longName: { fontSize: 17, lineHeight: 22 },
   divider: { marginVertical: SPACING.xs },
 });

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
-import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { AppButton } from "./AppButton";
 import { AppDialog } from "./AppDialog";
 import { DialogButtons } from "./DialogButtons";
@@ -31,7 +30,6 @@ function PromptForm({
   onClose,
   ...fieldProps
 }: PromptFormProps) {
-  const { colors } = useThemeTokens();
   const [text, setText] = useState(initialText);
   const [failure, setFailure] = useState<{ text: string; message: string }>();
   const { isRunning, runTask } = useExclusiveTask();
@@ -58,7 +56,6 @@ function PromptForm({
         error={failure?.text === text ? failure.message : undefined}
         onChangeText={setText}
         onSubmitEditing={submitText}
-        style={{ backgroundColor: colors.elevation.level3 }}
       />
       <DialogButtons>
         <AppButton onPress={onClose}>Cancel</AppButton>

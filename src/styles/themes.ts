@@ -101,8 +101,8 @@ const darkColors: typeof lightColors = {
   elevation: {
     level0: "transparent",
     level1: "#252323",
-    level2: "#2A2627",
-    level3: "#2F2A2B",
+    level2: "#252323",
+    level3: "#252323",
     level4: "#322C2D",
     level5: "#352F30",
   },

@@ -9,6 +9,7 @@ type EditorLayoutProps = {
   isSaving: boolean;
   onSave: () => void;
   secondaryButton?: ReactNode;
+  toolbar?: ReactNode;
   children: ReactNode;
 };
 
@@ -18,12 +19,14 @@ export function EditorLayout({
   isSaving,
   onSave,
   secondaryButton,
+  toolbar,
   children,
 }: EditorLayoutProps) {
   return (
     <ScreenLayout
       title={title}
       actions={<AppButton onPress={navigateBack}>Cancel</AppButton>}
+      toolbar={toolbar}
       footer={
         <>
           {secondaryButton && (

@@ -14,7 +14,7 @@ type FormTextFieldProps<Values> = TextFieldProps & {
 export const NOTES_PROPS = {
   label: "Notes",
   multiline: true,
-  contentStyle: { minHeight: 112, maxHeight: 240 },
+  contentStyle: { minHeight: 88, maxHeight: 240 },
 } as const satisfies TextFieldProps;
 
 export function FormTextField<Values>({

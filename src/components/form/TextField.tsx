@@ -2,7 +2,7 @@ import type { Ref } from "react";
 import { View, type TextInput as NativeTextInput } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
-import { RADIUS } from "@/styles/tokens";
+import { RADIUS, SPACING } from "@/styles/tokens";
 import { FieldError } from "./FieldError";
 
 export type TextFieldProps = Omit<
@@ -26,6 +26,7 @@ export function TextField({
   error,
   inputRef,
   style,
+  contentStyle,
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
@@ -42,6 +43,10 @@ export function TextField({
         autoComplete="off"
         // react-native-web does not implement submitBehavior.
         blurOnSubmit={props.submitBehavior === "submit" ? false : undefined}
+        contentStyle={[
+          props.multiline && styles.multilineContent,
+          contentStyle,
+        ]}
         outlineStyle={styles.outline}
         style={[styles.input, style]}
         {...props}
@@ -53,5 +58,11 @@ export function TextField({
 
 const useStyles = createStylesHook((colors) => ({
   input: { backgroundColor: colors.surface },
+  // A margin, because text scrolls through padding and would run under the label.
+  multilineContent: {
+    marginVertical: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: 0,
+  },
   outline: { borderRadius: RADIUS.badge },
 }));

@@ -24,6 +24,7 @@ export function EntryEditor({ session }: { session: EditorSession }) {
       title={storedEntry ? "Edit tasting" : "New tasting"}
       isSaving={isSaving}
       onSave={() => editor.requestSave("detail")}
+      toolbar={isFlight && <FlightNavigator form={form} anchors={anchors} />}
       secondaryButton={
         !storedEntry && (
           <AppButton
@@ -41,7 +42,6 @@ export function EntryEditor({ session }: { session: EditorSession }) {
       <FormScrollView anchors={anchors}>
         <EntryFields form={form} session={session} isFlight={isFlight} />
       </FormScrollView>
-      {isFlight && <FlightNavigator form={form} anchors={anchors} />}
 
       {leaveGuard.isBlocked && (
         <ConfirmationDialog

@@ -6,7 +6,7 @@ import { useFlightItemScore } from "@/hooks/use-flight-item-score";
 import { useParentScrollAnchors } from "@/hooks/use-scroll-anchors";
 import { getGlassName } from "@/lib/flight-form";
 import { layout } from "@/styles/layout";
-import { SPACING } from "@/styles/tokens";
+import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
 import { AppIconButton } from "../../AppIconButton";
 import { FormTextField } from "../../form/FormTextField";
 import { ScrollAnchor } from "../../form/ScrollAnchor";
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
   header: { padding: SPACING.md, paddingBottom: 0 },
   number: { minWidth: 20, textAlign: "center" },
   footer: { padding: SPACING.md, paddingTop: SPACING.xs },
-  note: { maxHeight: 160 },
+  note: { minHeight: MIN_TOUCH_SIZE, maxHeight: 160 },
 });
