@@ -1,7 +1,6 @@
 import { sql } from "kysely";
 import { getCollectionNameKey } from "@/lib/schemas/collection";
 import type { Collection, CollectionMember } from "@/lib/types";
-import { groupRows } from "./group-rows";
 import type { Database } from "./tables";
 
 export async function listCollections(
@@ -10,21 +9,14 @@ export async function listCollections(
   const rows = await database
     .selectFrom("collections")
     .select(["id", "name", "createdAt"])
+    .select(
+      sql<string>`(
+        select json_group_array(entryId order by rowid)
+        from collection_members where collectionId = collections.id
+      )`.as("entryIds"),
+    )
     .execute();
-  const members = await database
-    .selectFrom("collection_members")
-    .selectAll()
-    .orderBy(sql`rowid`)
-    .execute();
-  const membersByCollectionId = groupRows(
-    members,
-    (member) => member.collectionId,
-  );
-  return rows.map((row) => ({
-    ...row,
-    entryIds:
-      membersByCollectionId.get(row.id)?.map((member) => member.entryId) ?? [],
-  }));
+  return rows.map((row) => ({ ...row, entryIds: JSON.parse(row.entryIds) }));
 }
 
 /** The collection whose name equals name, ignoring case. */

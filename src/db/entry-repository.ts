@@ -1,6 +1,6 @@
+import { sql } from "kysely";
 import { compareEntries } from "@/lib/ordering";
 import type { Entry } from "@/lib/types";
-import { groupRows } from "./group-rows";
 import type { Database, EntryTableRow } from "./tables";
 
 function toEntryRow({
@@ -17,22 +17,26 @@ function toEntryRow({
 
 /** Every entry with its flight items, in journal order. */
 export async function listEntries(database: Database): Promise<Entry[]> {
-  const rows = await database.selectFrom("entries").selectAll().execute();
-  const items = await database
-    .selectFrom("flight_items")
-    .selectAll()
-    .orderBy("entryId")
-    .orderBy("position")
-    .execute();
-  const itemsByEntryId = groupRows(items, (item) => item.entryId);
+  // One JSON value per entry, because each value read from SQLite has a fixed transfer cost.
+  const { rows } = await sql<{ entryJson: string }>`
+    select json_object(
+      'id', id, 'category', category, 'name', name, 'producer', producer, 'year', year,
+      'nose', nose, 'palate', palate, 'finish', finish,
+      'flavors', json(flavors), 'tags', json(tags),
+      'occasion', occasion, 'location', location, 'notes', notes,
+      'tastedOn', tastedOn, 'bottleId', bottleId,
+      'isExample', json(iif(isExample, 'true', 'false')),
+      'createdAt', createdAt, 'updatedAt', updatedAt,
+      'flightItems', json(iif(category = 'flight', (
+        select json_group_array(json_object(
+          'id', id, 'entryId', entryId, 'position', position, 'name', name,
+          'nose', nose, 'palate', palate, 'finish', finish, 'note', note
+        ) order by position)
+        from flight_items where entryId = entries.id
+      ), '[]'))
+    ) as entryJson from entries`.execute(database);
   return rows
-    .map((row): Entry => ({
-      ...row,
-      flavors: JSON.parse(row.flavors),
-      tags: JSON.parse(row.tags),
-      isExample: row.isExample === 1,
-      flightItems: itemsByEntryId.get(row.id) ?? [],
-    }))
+    .map(({ entryJson }): Entry => JSON.parse(entryJson))
     .sort(compareEntries);
 }
 
