@@ -1,3 +1,4 @@
+import { waitForTimeout } from "@/lib/timers";
 import { PLAN_IDS } from "@/services/billing/billing-service";
 import {
   BILLING_PERIODS,
@@ -61,8 +62,7 @@ export function createFakeStore(
   /** fields is computed before the delay, so a slow response can be out of date. */
   async function sendResponse<Fields>(fields: Fields) {
     if (state.mode === "unreachable") throw new Error("Network request failed");
-    if (state.mode === "slow")
-      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
+    if (state.mode === "slow") await waitForTimeout(SLOW_RESPONSE_MS);
     return { ok: true as const, ...fields };
   }
 

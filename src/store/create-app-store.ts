@@ -7,7 +7,7 @@ import { createThunkContext } from "./thunk-context";
 
 export function createAppStore(services: AppServices) {
   const context = createThunkContext(services);
-  const indexer = createJournalIndexer();
+  const indexer = createJournalIndexer(context);
   const store = configureStore({
     reducer: rootReducer,
     devTools: false,

@@ -6,6 +6,7 @@ import {
   removeFromHistory,
 } from "@/lib/history/history-index";
 import { getSearchText } from "@/lib/search/entry-search";
+import { waitForTimeout } from "@/lib/timers";
 import type { Entry } from "@/lib/types";
 import {
   allDataDeleted,
@@ -15,17 +16,21 @@ import {
   examplesRemoved,
   journalLoaded,
 } from "./events";
+import type { ThunkContext } from "./thunk-context";
 
 const BATCH_SIZE = 50;
+// Indexing pauses for the screen transition that follows Save.
+const PAUSE_AFTER_SAVE_MS = 750;
 
 export type JournalIndexer = ReturnType<typeof createJournalIndexer>;
 
 /** Keeps the history index and the search text cache in step with the store, one changed entry at a time. */
-export function createJournalIndexer() {
+export function createJournalIndexer({ writeMutex }: ThunkContext) {
   let index = createHistoryIndex();
   let loadedEntries: readonly Entry[] = [];
   /** Entries written since the load, whose loaded version is out of date. */
   const changedIds = new Set<string>();
+  let pausePromise = Promise.resolve();
   const listeners = new Set<() => void>();
 
   function indexEntry(entry: Entry) {
@@ -53,7 +58,11 @@ export function createJournalIndexer() {
 
   const middleware: Middleware = () => (next) => (action) => {
     if (journalLoaded.match(action)) loadedEntries = action.payload.entries;
-    if (entrySaved.match(action)) applyChanges([action.payload.entry], []);
+    if (entrySaved.match(action)) {
+      applyChanges([action.payload.entry], []);
+      if (loadedEntries.length > BATCH_SIZE)
+        pausePromise = waitForTimeout(PAUSE_AFTER_SAVE_MS);
+    }
     if (entryDeleted.match(action)) applyChanges([], [action.payload]);
     if (examplesAdded.match(action)) applyChanges(action.payload.entries, []);
     if (examplesRemoved.match(action)) applyChanges([], action.payload);
@@ -75,7 +84,10 @@ export function createJournalIndexer() {
     /** Indexes the loaded journal, newest first, without blocking input. */
     async indexLoadedEntries() {
       const entries = loadedEntries;
-      await processInBatches(entries, BATCH_SIZE, (batch) => {
+      await processInBatches(entries, BATCH_SIZE, async (batch) => {
+        // Otherwise a batch would delay the result of each statement in a write.
+        await writeMutex.waitForUnlock();
+        await pausePromise;
         if (entries !== loadedEntries) return;
         batch.filter(({ id }) => !changedIds.has(id)).forEach(indexEntry);
         // The newest entries give useful suggestions before the rest are indexed.
