@@ -6,6 +6,7 @@ const layers = [
   ["app"],
   ["components"],
   ["hooks"],
+  ["contexts"],
   ["store"],
   ["db", "services", "styles"],
   ["lib"],

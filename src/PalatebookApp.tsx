@@ -1,7 +1,7 @@
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { AppServices } from "@/services/app-services";
-import { AppProviders } from "./AppProviders";
+import { PalatebookProviders } from "./PalatebookProviders";
 
 // LaunchGate hides the splash screen.
 void preventAutoHideAsync();
@@ -10,8 +10,8 @@ const routeContext = require.context("./app");
 
 export function PalatebookApp({ services }: { services: AppServices }) {
   return (
-    <AppProviders services={services}>
+    <PalatebookProviders services={services}>
       <ExpoRoot context={routeContext} />
-    </AppProviders>
+    </PalatebookProviders>
   );
 }

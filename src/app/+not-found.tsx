@@ -1,4 +1,4 @@
-import { NotFoundScreen } from "@/components/NotFoundScreen";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 
 export default function NotFoundRoute() {
   return <NotFoundScreen subject="Page" />;

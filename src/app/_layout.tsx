@@ -1,8 +1,8 @@
 import { Stack, ThemeProvider, type ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
-import { FailureScreen } from "@/components/FailureScreen";
-import { useEntitlementChecks } from "@/hooks/use-entitlement-checks";
-import { useJournalIndexer } from "@/hooks/use-history-index";
+import { FailureScreen } from "@/components/layout/FailureScreen";
+import { useJournalIndexer } from "@/contexts/history-context";
+import { useEntitlementChecks } from "@/hooks/entitlement/use-entitlement-checks";
 import { useNavigationTheme } from "@/hooks/use-navigation-theme";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectOnboardingStep } from "@/store/settings/settings-slice";

@@ -1,6 +1,6 @@
+import { useSnackbar } from "@/contexts/snackbar-context";
+import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import type { WriteThunk } from "@/store/write-path";
-import { useProGate } from "./use-pro-gate";
-import { useSnackbar } from "./use-snackbar";
 import { useAppDispatch } from "./use-store";
 
 /**

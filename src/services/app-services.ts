@@ -1,5 +1,5 @@
 import type { SqlConnection } from "@/lib/sql-connection";
-import type { BillingService } from "./billing/billing-service";
+import type { BillingService } from "@/services/billing/billing-service";
 import type { FileSharingService } from "./file-sharing-service";
 
 /** The device dependencies that an entry point passes to the app. */

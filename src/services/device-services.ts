@@ -1,8 +1,8 @@
 import { randomUUID } from "expo-crypto";
 import { openDatabaseAsync } from "expo-sqlite";
+import { createBillingService } from "@/services/billing/create-billing-service";
+import { getDeviceBillingDependencies } from "@/services/billing/device-billing";
 import type { AppServices } from "./app-services";
-import { createBillingService } from "./billing/create-billing-service";
-import { getDeviceBillingDependencies } from "./billing/device-billing";
 import { deviceFileSharing } from "./device-file-sharing";
 
 export function createDeviceServices(): AppServices {

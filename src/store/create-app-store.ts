@@ -1,7 +1,7 @@
 import { configureStore } from "@reduxjs/toolkit";
 import type { AppServices } from "@/services/app-services";
-import { createPendingDraftsMiddleware } from "./drafts/pending-drafts-middleware";
-import { createJournalIndexer } from "./journal-indexer";
+import { createPendingDraftsMiddleware } from "@/store/drafts/pending-drafts-middleware";
+import { createJournalIndexer } from "@/store/history/journal-indexer";
 import { rootReducer } from "./root-reducer";
 import { createThunkContext } from "./thunk-context";
 

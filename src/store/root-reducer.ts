@@ -1,11 +1,11 @@
 import { combineSlices } from "@reduxjs/toolkit";
-import { bottlesSlice } from "./bottles/bottles-slice";
-import { collectionsSlice } from "./collections/collections-slice";
-import { draftsSlice } from "./drafts/drafts-slice";
-import { entitlementSlice } from "./entitlement/entitlement-slice";
-import { entriesReducer } from "./entries/entries-slice";
-import { filtersSlice } from "./filters-slice";
-import { settingsSlice } from "./settings/settings-slice";
+import { bottlesSlice } from "@/store/bottles/bottles-slice";
+import { collectionsSlice } from "@/store/collections/collections-slice";
+import { draftsSlice } from "@/store/drafts/drafts-slice";
+import { entitlementSlice } from "@/store/entitlement/entitlement-slice";
+import { entriesReducer } from "@/store/entries/entries-slice";
+import { filtersSlice } from "@/store/filters/filters-slice";
+import { settingsSlice } from "@/store/settings/settings-slice";
 
 export const rootReducer = combineSlices(
   { entries: entriesReducer },

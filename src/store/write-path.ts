@@ -6,7 +6,7 @@ import type { Settings } from "@/lib/types";
 import {
   entitlementEvaluated,
   selectIsPro,
-} from "./entitlement/entitlement-slice";
+} from "@/store/entitlement/entitlement-slice";
 import type { RootState } from "./root-reducer";
 import { getDatabase, type AppThunk, type ThunkContext } from "./thunk-context";
 

@@ -20,7 +20,7 @@ import {
 } from "@/store/entitlement/entitlement-thunks";
 import { deleteEntry, saveEntry } from "@/store/entries/entry-thunks";
 import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
-import { deleteAllData } from "@/store/journal-thunks";
+import { deleteAllData } from "@/store/journal/journal-thunks";
 import { recordSearch } from "@/store/settings/settings-thunks";
 import {
   createBottleValues,

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
-import { AppProviders } from "@/AppProviders";
+import { PalatebookProviders } from "@/PalatebookProviders";
 import { createTestEnvironment } from "./test-environment";
 
 /** Advances the fake timers, and settles the promises and renders that follow. */
@@ -29,7 +29,9 @@ export async function renderApp({
   const { getPathname } = renderRouter("./src/app", {
     initialUrl,
     wrapper: ({ children }) => (
-      <AppProviders services={environment.services}>{children}</AppProviders>
+      <PalatebookProviders services={environment.services}>
+        {children}
+      </PalatebookProviders>
     ),
   });
   await advanceTime();

@@ -2,7 +2,7 @@ import { createBillingService } from "@/services/billing/create-billing-service"
 import { STORE_CATALOGS } from "@/services/billing/store-catalog";
 import { createAppStore } from "@/store/create-app-store";
 import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";
-import { loadJournal } from "@/store/journal-thunks";
+import { loadJournal } from "@/store/journal/journal-thunks";
 import { createFakeStore } from "../../../dev/billing.fake";
 import { generateEntries } from "../../../dev/generate-entries";
 import { seedDatabase } from "../../../dev/seed-database";

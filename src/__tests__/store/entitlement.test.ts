@@ -50,9 +50,9 @@ describe("entitlement cache", () => {
     ["failed", (app) => app.fakeStore.setMode("unreachable")],
   ])(
     "is neither extended nor ended by a check that is %s",
-    async (_name, breakConnection) => {
+    async (_name, injectNetworkFault) => {
       const app = await createTestStore({ isPro: true });
-      breakConnection(app);
+      injectNetworkFault(app);
       app.fakeStore.setSubscription("none");
       app.device.timeMs += millisecondsInDay;
       await app.dispatch(checkEntitlement());

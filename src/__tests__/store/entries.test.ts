@@ -10,7 +10,7 @@ import { createEditorSession } from "@/store/entries/editor-session";
 import { selectOwnEntryCount } from "@/store/entries/entries-slice";
 import { deleteEntry, saveEntry } from "@/store/entries/entry-thunks";
 import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
-import { deleteAllData } from "@/store/journal-thunks";
+import { deleteAllData } from "@/store/journal/journal-thunks";
 import {
   createBottleValues,
   createEntryValues,

@@ -11,13 +11,16 @@ import {
 } from "@/store/collections/collection-thunks";
 import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";
 import { saveEntry } from "@/store/entries/entry-thunks";
-import { exportJournal } from "@/store/export-thunks";
+import { exportJournal } from "@/store/export/export-thunks";
 import {
   categoryFilterToggled,
   collectionFilterToggled,
   selectFilteredEntries,
-} from "@/store/filters-slice";
-import { deleteAllData, eraseResidualData } from "@/store/journal-thunks";
+} from "@/store/filters/filters-slice";
+import {
+  deleteAllData,
+  eraseResidualData,
+} from "@/store/journal/journal-thunks";
 import { recordSearch } from "@/store/settings/settings-thunks";
 import { createBottleValues, createEntryValues } from "../helpers/factories";
 import { createTestStore } from "../helpers/test-environment";

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { ProDetailScreen } from "@/components/paywall/ProDetailScreen";
 import { useDetailRecord } from "@/hooks/use-detail-record";
 import { useAppSelector } from "@/hooks/use-store";
 import { deleteBottle } from "@/store/bottles/bottle-thunks";
 import { selectBottleById } from "@/store/bottles/bottles-slice";
-import { NotFoundScreen } from "../NotFoundScreen";
-import { ProDetailScreen } from "../paywall/ProDetailScreen";
 import { BottleSections } from "./BottleSections";
 
 export function BottleDetailScreen({ bottleId }: { bottleId: string }) {

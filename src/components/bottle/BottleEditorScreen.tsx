@@ -1,17 +1,17 @@
 import { useState } from "react";
+import { EditorLayout } from "@/components/form/EditorLayout";
+import { FormScrollView } from "@/components/form/FormScrollView";
+import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
+import { FreeTierBanner } from "@/components/paywall/FreeTierBanner";
+import { useServices } from "@/contexts/services-context";
+import { useEditorForm } from "@/hooks/form/use-editor-form";
 import { navigateBack } from "@/hooks/navigate-back";
-import { useEditorForm } from "@/hooks/use-editor-form";
-import { useServices } from "@/hooks/use-services";
 import {
   createBottleFormSchema,
   createBottleFormValues,
 } from "@/lib/schemas/bottle";
 import type { Bottle } from "@/lib/types";
 import { saveBottle } from "@/store/bottles/bottle-thunks";
-import { ConfirmationDialog } from "../ConfirmationDialog";
-import { EditorLayout } from "../form/EditorLayout";
-import { FormScrollView } from "../form/FormScrollView";
-import { FreeTierBanner } from "../paywall/FreeTierBanner";
 import { BottleInputs } from "./BottleInputs";
 
 export function BottleEditorScreen({ bottle }: { bottle?: Bottle }) {

@@ -1,18 +1,18 @@
+import { CategoryChips } from "@/components/form/CategoryChips";
+import { DateInput } from "@/components/form/DateInput";
+import { FormTextField, NOTES_PROPS } from "@/components/form/FormTextField";
+import { ProducerYearFields } from "@/components/form/ProducerYearFields";
+import { QuantityInput } from "@/components/form/QuantityInput";
+import { ScrollAnchor } from "@/components/form/ScrollAnchor";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
 import {
   useFieldError,
   useFormSelector,
   type ValidatedForm,
-} from "@/hooks/use-validated-form";
+} from "@/hooks/form/use-validated-form";
 import { DRINK_CATEGORIES } from "@/lib/categories";
 import type { BottleFormValues } from "@/lib/schemas/bottle";
-import { CategoryChips } from "../form/CategoryChips";
-import { DateInput } from "../form/DateInput";
-import { FormTextField, NOTES_PROPS } from "../form/FormTextField";
-import { ProducerYearFields } from "../form/ProducerYearFields";
-import { QuantityInput } from "../form/QuantityInput";
-import { ScrollAnchor } from "../form/ScrollAnchor";
-import { PROPER_NAME_PROPS } from "../form/TextField";
-import { SectionCard } from "../SectionCard";
 
 type BottleInputsProps = {
   form: ValidatedForm<BottleFormValues>;

@@ -1,7 +1,7 @@
 import type { ComponentProps } from "react";
+import { LabeledRow } from "@/components/ui/LabeledRow";
 import { joinParts } from "@/lib/text";
 import type { Bottle } from "@/lib/types";
-import { LabeledRow } from "../LabeledRow";
 
 type BottleLinkRowProps = Partial<ComponentProps<typeof LabeledRow>> & {
   bottle: Bottle;

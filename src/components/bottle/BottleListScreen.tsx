@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { useHeldOrder } from "@/hooks/use-held-order";
-import { useQuantityDecrement } from "@/hooks/use-quantity-decrement";
+import { ProListScreen } from "@/components/paywall/ProListScreen";
+import { useQuantityDecrement } from "@/hooks/bottle/use-quantity-decrement";
+import { useHeldOrder } from "@/hooks/bottle/use-stable-order";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectBottles } from "@/store/bottles/bottles-slice";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { ProListScreen } from "../paywall/ProListScreen";
 import { CellarBottleRow } from "./CellarBottleRow";
 
 const PREVIEW = {

@@ -1,5 +1,10 @@
-import { useEntryNavigation } from "@/hooks/use-entry-navigation";
-import { useQuantityDecrement } from "@/hooks/use-quantity-decrement";
+import { RelatedTastings } from "@/components/entry/RelatedTastings";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
+import { AppButton } from "@/components/ui/AppButton";
+import { NotesCard } from "@/components/ui/NotesCard";
+import { SummaryCard } from "@/components/ui/SummaryCard";
+import { useQuantityDecrement } from "@/hooks/bottle/use-quantity-decrement";
+import { useEntryNavigation } from "@/hooks/entry/use-entry-navigation";
 import { useAppSelector } from "@/hooks/use-store";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { formatCalendarDate } from "@/lib/dates";
@@ -7,11 +12,6 @@ import { joinParts } from "@/lib/text";
 import type { Bottle } from "@/lib/types";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
 import { selectBottleEntries } from "@/store/entries/entries-slice";
-import { AppButton } from "../AppButton";
-import { ContentScrollView } from "../ContentScrollView";
-import { RelatedTastings } from "../entry/RelatedTastings";
-import { NotesCard } from "../NotesCard";
-import { SummaryCard } from "../SummaryCard";
 import { QuantityBadge } from "./QuantityBadge";
 
 export function BottleSections({ bottle }: { bottle: Bottle }) {
@@ -28,7 +28,7 @@ export function BottleSections({ bottle }: { bottle: Bottle }) {
         name={bottle.name}
         subtitle={joinParts([bottle.producer, bottle.vintage])}
         badge={<QuantityBadge quantity={quantity} />}
-        facts={[
+        attributes={[
           {
             label: "Category",
             icon: CATEGORY_ICONS[category],

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
+import { AppButton } from "@/components/ui/AppButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { MutedText } from "@/components/ui/MutedText";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { joinParts } from "@/lib/text";
 import type { Bottle } from "@/lib/types";
 import { layout } from "@/styles/layout";
-import { AppButton } from "../AppButton";
-import { ListRow } from "../ListRow";
-import { MutedText } from "../MutedText";
 import { QuantityBadge } from "./QuantityBadge";
 
 type CellarBottleRowProps = {

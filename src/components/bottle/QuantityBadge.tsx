@@ -1,5 +1,5 @@
+import { TextBadge } from "@/components/ui/TextBadge";
 import { formatCount } from "@/lib/text";
-import { TextBadge } from "../TextBadge";
 
 export function QuantityBadge({
   quantity,

@@ -1,6 +1,12 @@
 import { useState } from "react";
+import { EntryRow } from "@/components/entry/EntryRow";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { RecordList } from "@/components/layout/RecordList";
+import { ProDetailScreen } from "@/components/paywall/ProDetailScreen";
+import { AppIconButton } from "@/components/ui/AppIconButton";
+import { EmptyListView } from "@/components/ui/EmptyListView";
+import { useSnackbar } from "@/contexts/snackbar-context";
 import { useDetailRecord } from "@/hooks/use-detail-record";
-import { useSnackbar } from "@/hooks/use-snackbar";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import {
@@ -12,12 +18,6 @@ import {
   selectCollectionEntries,
 } from "@/store/collections/collections-slice";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { AppIconButton } from "../AppIconButton";
-import { EmptyListView } from "../EmptyListView";
-import { EntryRow } from "../entry/EntryRow";
-import { NotFoundScreen } from "../NotFoundScreen";
-import { ProDetailScreen } from "../paywall/ProDetailScreen";
-import { RecordList } from "../RecordList";
 import { CollectionNameDialog } from "./CollectionNameDialog";
 
 export function CollectionDetailScreen({

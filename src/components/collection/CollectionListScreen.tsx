@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { ProListScreen } from "@/components/paywall/ProListScreen";
+import { LabeledRow } from "@/components/ui/LabeledRow";
 import { useAppSelector } from "@/hooks/use-store";
 import { formatCount } from "@/lib/text";
 import { selectCollections } from "@/store/collections/collections-slice";
-import { LabeledRow } from "../LabeledRow";
-import { ProListScreen } from "../paywall/ProListScreen";
 import { CollectionNameDialog } from "./CollectionNameDialog";
 
 const PREVIEW = {

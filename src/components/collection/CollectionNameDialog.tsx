@@ -1,8 +1,8 @@
-import { useServices } from "@/hooks/use-services";
+import { TextPromptDialog } from "@/components/layout/TextPromptDialog";
+import { useServices } from "@/contexts/services-context";
 import { useAppDispatch } from "@/hooks/use-store";
 import type { Collection } from "@/lib/types";
 import { saveCollection } from "@/store/collections/collection-thunks";
-import { TextPromptDialog } from "../TextPromptDialog";
 
 type CollectionNameDialogProps = {
   /** The collection to rename; omit it to create one. */

@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useProGate } from "@/hooks/use-pro-gate";
+import { AppDialog } from "@/components/layout/AppDialog";
+import { DialogButtons } from "@/components/layout/DialogButtons";
+import { OptionList } from "@/components/layout/OptionList";
+import { AppButton } from "@/components/ui/AppButton";
+import { LabeledRow } from "@/components/ui/LabeledRow";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { setMembership } from "@/store/collections/collection-thunks";
 import { selectCollections } from "@/store/collections/collections-slice";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { AppButton } from "../AppButton";
-import { AppDialog } from "../AppDialog";
-import { DialogButtons } from "../DialogButtons";
-import { LabeledRow } from "../LabeledRow";
-import { OptionList } from "../OptionList";
-import { SectionCard } from "../SectionCard";
 import { CollectionNameDialog } from "./CollectionNameDialog";
 
 /** The collections that contain an entry, and the picker that changes them. */

@@ -1,5 +1,5 @@
+import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
 import type { Entry } from "@/lib/types";
-import { ConfirmationDialog } from "../ConfirmationDialog";
 
 type DeleteEntryDialogProps = {
   entry: Entry;

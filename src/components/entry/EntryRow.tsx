@@ -1,6 +1,11 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
+import { ScoreBadge } from "@/components/score/ScoreBadge";
+import { HighlightedText } from "@/components/search/HighlightedText";
+import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
+import { MutedText } from "@/components/ui/MutedText";
+import { TextBadge } from "@/components/ui/TextBadge";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { formatCalendarDate } from "@/lib/dates";
@@ -11,11 +16,6 @@ import { joinParts } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
-import { ListRow, type ListRowProps } from "../ListRow";
-import { MutedText } from "../MutedText";
-import { ScoreBadge } from "../ScoreBadge";
-import { HighlightedText } from "../search/HighlightedText";
-import { TextBadge } from "../TextBadge";
 
 type EntryRowProps = Pick<ListRowProps, "disabled" | "trailingActions"> & {
   entry: Entry;

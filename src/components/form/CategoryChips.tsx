@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
+import { AppChip } from "@/components/ui/AppChip";
 import {
   CATEGORY_ICONS,
   CATEGORY_LABELS,
   type EntryCategory,
 } from "@/lib/categories";
 import { SPACING } from "@/styles/tokens";
-import { AppChip } from "../AppChip";
 
 type CategoryChipsProps<Category> = {
   categories: readonly Category[];

@@ -1,5 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { AppChip } from "@/components/ui/AppChip";
+import { TextField } from "@/components/ui/TextField";
 import { suggestWords, type WordCandidate } from "@/lib/history/suggestions";
 import {
   commitPendingWords,
@@ -8,8 +10,6 @@ import {
   type WordListValue,
 } from "@/lib/word-list";
 import { layout } from "@/styles/layout";
-import { AppChip } from "../AppChip";
-import { TextField } from "./TextField";
 
 const COLLAPSED_SUGGESTION_COUNT = 10;
 const INPUT_LABELS: Record<WordField, string> = {

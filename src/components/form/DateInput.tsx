@@ -3,7 +3,12 @@ import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar, en, registerTranslation } from "react-native-paper-dates";
-import { useServices } from "@/hooks/use-services";
+import { AppDialog } from "@/components/layout/AppDialog";
+import { DialogButtons } from "@/components/layout/DialogButtons";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppChip } from "@/components/ui/AppChip";
+import { MutedText } from "@/components/ui/MutedText";
+import { useServices } from "@/contexts/services-context";
 import {
   formatCalendarDate,
   listRecentDates,
@@ -11,11 +16,6 @@ import {
 } from "@/lib/dates";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
-import { AppButton } from "../AppButton";
-import { AppChip } from "../AppChip";
-import { AppDialog } from "../AppDialog";
-import { DialogButtons } from "../DialogButtons";
-import { MutedText } from "../MutedText";
 
 registerTranslation("en", en);
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppButton } from "../AppButton";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { AppButton } from "@/components/ui/AppButton";
 import { navigateBack } from "@/hooks/navigate-back";
-import { ScreenLayout } from "../ScreenLayout";
 
 type EditorLayoutProps = {
   title: string;

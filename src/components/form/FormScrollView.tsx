@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import {
   ScrollAnchorsContext,
   type ScrollAnchors,
-} from "@/hooks/use-scroll-anchors";
+} from "@/contexts/scroll-anchors-context";
 import { layout } from "@/styles/layout";
 
 const FOOTER_HEIGHT = 64;

@@ -1,8 +1,11 @@
 import type { DeepKeysOfType } from "@tanstack/react-form";
 import type { StyleProp, ViewStyle } from "react-native";
-import { useFormField, type ValidatedForm } from "@/hooks/use-validated-form";
+import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import {
+  useFormField,
+  type ValidatedForm,
+} from "@/hooks/form/use-validated-form";
 import { ScrollAnchor } from "./ScrollAnchor";
-import { TextField, type TextFieldProps } from "./TextField";
 
 type FormTextFieldProps<Values> = TextFieldProps & {
   form: ValidatedForm<Values>;

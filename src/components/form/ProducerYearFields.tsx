@@ -1,10 +1,13 @@
 import type { DeepKeysOfType } from "@tanstack/react-form";
 import { useRef } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
-import type { ValidatedForm } from "@/hooks/use-validated-form";
+import {
+  PROPER_NAME_PROPS,
+  type TextFieldProps,
+} from "@/components/ui/TextField";
+import type { ValidatedForm } from "@/hooks/form/use-validated-form";
 import { SPACING } from "@/styles/tokens";
 import { FormTextField } from "./FormTextField";
-import { PROPER_NAME_PROPS, type TextFieldProps } from "./TextField";
 
 type ProducerYearFieldsProps<Values> = {
   form: ValidatedForm<Values>;

@@ -1,9 +1,9 @@
 import { View } from "react-native";
+import { AppChip } from "@/components/ui/AppChip";
+import { AppIconButton } from "@/components/ui/AppIconButton";
+import { TextField } from "@/components/ui/TextField";
 import { stepQuantity } from "@/lib/schemas/bottle";
 import { layout } from "@/styles/layout";
-import { AppChip } from "../AppChip";
-import { AppIconButton } from "../AppIconButton";
-import { TextField } from "./TextField";
 
 const PRESET_QUANTITIES = ["1", "3", "6", "12"];
 

@@ -1,5 +1,5 @@
 import { View, type ViewProps } from "react-native";
-import { useParentScrollAnchors } from "@/hooks/use-scroll-anchors";
+import { useParentScrollAnchors } from "@/contexts/scroll-anchors-context";
 
 export function ScrollAnchor({ name, ...props }: ViewProps & { name: string }) {
   const { addAnchor } = useParentScrollAnchors();

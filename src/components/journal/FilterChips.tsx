@@ -1,4 +1,5 @@
 import { ScrollView } from "react-native";
+import { AppChip } from "@/components/ui/AppChip";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import {
@@ -11,9 +12,8 @@ import {
   categoryFilterToggled,
   collectionFilterToggled,
   selectFilters,
-} from "@/store/filters-slice";
+} from "@/store/filters/filters-slice";
 import { SPACING } from "@/styles/tokens";
-import { AppChip } from "../AppChip";
 
 export function FilterChips() {
   const styles = useStyles();

@@ -1,6 +1,6 @@
+import { EmptyListView } from "@/components/ui/EmptyListView";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectHasFilters } from "@/store/filters-slice";
-import { EmptyListView } from "../EmptyListView";
+import { selectHasFilters } from "@/store/filters/filters-slice";
 import { NoMatchesView } from "./NoMatchesView";
 
 export function JournalEmptyView({ onAdd }: { onAdd: () => void }) {

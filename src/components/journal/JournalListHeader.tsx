@@ -1,3 +1,6 @@
+import { DraftList } from "@/components/draft/DraftList";
+import { FreeTierBanner } from "@/components/paywall/FreeTierBanner";
+import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { formatEntryUsage } from "@/lib/entitlement";
@@ -6,9 +9,6 @@ import {
   selectOwnEntryCount,
 } from "@/store/entries/entries-slice";
 import { removeExamples } from "@/store/entries/example-thunks";
-import { NoticeBanner } from "../NoticeBanner";
-import { FreeTierBanner } from "../paywall/FreeTierBanner";
-import { DraftList } from "./DraftList";
 
 export function JournalListHeader() {
   const ownEntryCount = useAppSelector(selectOwnEntryCount);

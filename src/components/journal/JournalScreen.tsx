@@ -1,17 +1,20 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useEntryNavigation } from "@/hooks/use-entry-navigation";
+import { DeleteEntryDialog } from "@/components/entry/DeleteEntryDialog";
+import { EntryRow } from "@/components/entry/EntryRow";
+import { RecordList } from "@/components/layout/RecordList";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { SwipeableRow } from "@/components/layout/SwipeableRow";
+import { AppButton } from "@/components/ui/AppButton";
+import { useEntryNavigation } from "@/hooks/entry/use-entry-navigation";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import type { Entry } from "@/lib/types";
 import { deleteEntry } from "@/store/entries/entry-thunks";
-import { selectFilteredEntries, selectFilters } from "@/store/filters-slice";
-import { AppButton } from "../AppButton";
-import { DeleteEntryDialog } from "../entry/DeleteEntryDialog";
-import { EntryRow } from "../entry/EntryRow";
-import { RecordList } from "../RecordList";
-import { ScreenLayout } from "../ScreenLayout";
-import { SwipeableRow } from "../SwipeableRow";
+import {
+  selectFilteredEntries,
+  selectFilters,
+} from "@/store/filters/filters-slice";
 import { FilterChips } from "./FilterChips";
 import { JournalEmptyView } from "./JournalEmptyView";
 import { JournalListHeader } from "./JournalListHeader";

@@ -1,6 +1,6 @@
+import { EmptyListView } from "@/components/ui/EmptyListView";
 import { useAppDispatch } from "@/hooks/use-store";
-import { filtersCleared } from "@/store/filters-slice";
-import { EmptyListView } from "../EmptyListView";
+import { filtersCleared } from "@/store/filters/filters-slice";
 
 type NoMatchesViewProps = { message: string; onClear?: () => void };
 

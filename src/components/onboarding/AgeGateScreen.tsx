@@ -1,7 +1,7 @@
 import { useState } from "react";
+import { AppButton } from "@/components/ui/AppButton";
 import { useWrite } from "@/hooks/use-write";
 import { confirmAge } from "@/store/settings/settings-thunks";
-import { AppButton } from "../AppButton";
 import { OnboardingCard } from "./OnboardingCard";
 
 export function AgeGateScreen() {

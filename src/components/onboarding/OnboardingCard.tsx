@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { MutedText } from "@/components/ui/MutedText";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
-import { ContentScrollView } from "../ContentScrollView";
-import { MutedText } from "../MutedText";
-import { ScreenLayout } from "../ScreenLayout";
-import { SectionCard } from "../SectionCard";
 
 type OnboardingCardProps = {
   title: string;

@@ -1,7 +1,7 @@
+import { AppButton } from "@/components/ui/AppButton";
 import { useWrite } from "@/hooks/use-write";
 import { loadExamples } from "@/store/entries/example-thunks";
 import { completeOnboarding } from "@/store/settings/settings-thunks";
-import { AppButton } from "../AppButton";
 import { OnboardingCard } from "./OnboardingCard";
 
 export function WelcomeScreen() {

@@ -1,9 +1,9 @@
-import { useProGate } from "@/hooks/use-pro-gate";
+import { MutedText } from "@/components/ui/MutedText";
+import { NoticeBanner } from "@/components/ui/NoticeBanner";
+import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useAppSelector } from "@/hooks/use-store";
 import { UNCONFIRMED_SUBSCRIPTION_MESSAGE } from "@/lib/entitlement";
 import { selectProStatus } from "@/store/entitlement/entitlement-slice";
-import { MutedText } from "../MutedText";
-import { NoticeBanner } from "../NoticeBanner";
 
 type FreeTierBannerProps = {
   icon?: string;

@@ -1,8 +1,8 @@
-import { useProGate } from "@/hooks/use-pro-gate";
-import { ContentScrollView } from "../ContentScrollView";
-import { EmptyListView } from "../EmptyListView";
-import { LabeledRow } from "../LabeledRow";
-import { SectionCard } from "../SectionCard";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
+import { EmptyListView } from "@/components/ui/EmptyListView";
+import { LabeledRow } from "@/components/ui/LabeledRow";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 
 type LockedPreviewProps = {
   title: string;

@@ -1,10 +1,10 @@
 import { Pressable, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
+import { MutedText } from "@/components/ui/MutedText";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import type { Plan, PlanId } from "@/services/billing/billing-service";
 import { layout } from "@/styles/layout";
 import { RADIUS, SPACING } from "@/styles/tokens";
-import { MutedText } from "../MutedText";
 
 const PLAN_LABELS: Record<PlanId, { name: string; period: string }> = {
   monthly: { name: "Monthly", period: "per month" },

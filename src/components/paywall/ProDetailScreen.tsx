@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from "react";
+import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { AppIconButton } from "@/components/ui/AppIconButton";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { AppIconButton } from "../AppIconButton";
-import { ConfirmationDialog } from "../ConfirmationDialog";
-import { ScreenLayout } from "../ScreenLayout";
 import { FreeTierBanner } from "./FreeTierBanner";
 
 type ProDetailScreenProps = {

@@ -1,10 +1,10 @@
 import type { ListRenderItem } from "@shopify/flash-list";
 import type { ComponentProps } from "react";
+import { RecordList } from "@/components/layout/RecordList";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { EmptyListView } from "@/components/ui/EmptyListView";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { EmptyListView } from "../EmptyListView";
-import { RecordList } from "../RecordList";
-import { ScreenLayout } from "../ScreenLayout";
 import { FreeTierBanner } from "./FreeTierBanner";
 import { LockedPreview } from "./LockedPreview";
 

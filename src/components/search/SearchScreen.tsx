@@ -1,16 +1,19 @@
 import { useDeferredValue, useState } from "react";
 import { Keyboard } from "react-native";
+import { EntryRow } from "@/components/entry/EntryRow";
+import { FilterChips } from "@/components/journal/FilterChips";
+import { NoMatchesView } from "@/components/journal/NoMatchesView";
+import { RecordList } from "@/components/layout/RecordList";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { SearchInput } from "@/components/ui/SearchInput";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { filterEntries, parseQuery } from "@/lib/search/entry-search";
-import { selectFilteredEntries, selectFilters } from "@/store/filters-slice";
+import {
+  selectFilteredEntries,
+  selectFilters,
+} from "@/store/filters/filters-slice";
 import { recordSearch } from "@/store/settings/settings-thunks";
-import { EntryRow } from "../entry/EntryRow";
-import { FilterChips } from "../journal/FilterChips";
-import { NoMatchesView } from "../journal/NoMatchesView";
-import { RecordList } from "../RecordList";
-import { ScreenLayout } from "../ScreenLayout";
-import { SearchInput } from "./SearchInput";
 import { SearchShortcuts } from "./SearchShortcuts";
 
 export function SearchScreen() {

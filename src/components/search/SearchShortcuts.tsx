@@ -1,13 +1,13 @@
 import { View } from "react-native";
-import { useHistoryIndex } from "@/hooks/use-history-index";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
+import { AppChip } from "@/components/ui/AppChip";
+import { EmptyListView } from "@/components/ui/EmptyListView";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { useHistoryIndex } from "@/contexts/history-context";
 import { useAppSelector } from "@/hooks/use-store";
 import { findTopTags } from "@/lib/history/suggestions";
 import { selectRecentSearches } from "@/store/settings/settings-slice";
 import { layout } from "@/styles/layout";
-import { AppChip } from "../AppChip";
-import { ContentScrollView } from "../ContentScrollView";
-import { EmptyListView } from "../EmptyListView";
-import { SectionCard } from "../SectionCard";
 
 /** What the Search tab offers before anything is typed. */
 export function SearchShortcuts({

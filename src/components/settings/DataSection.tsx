@@ -1,11 +1,11 @@
 import { useState } from "react";
-import { useSnackbar } from "@/hooks/use-snackbar";
+import { LabeledRow } from "@/components/ui/LabeledRow";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { useSnackbar } from "@/contexts/snackbar-context";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { selectHasExamples } from "@/store/entries/entries-slice";
 import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
-import { LabeledRow } from "../LabeledRow";
-import { SectionCard } from "../SectionCard";
 import { DeleteAllDialog } from "./DeleteAllDialog";
 import { ExportRow } from "./ExportRow";
 

@@ -1,8 +1,11 @@
-import { useSnackbar } from "@/hooks/use-snackbar";
+import { TextPromptDialog } from "@/components/layout/TextPromptDialog";
+import { useSnackbar } from "@/contexts/snackbar-context";
 import { useAppDispatch } from "@/hooks/use-store";
 import { playHaptic } from "@/services/haptics";
-import { deleteAllData, eraseResidualData } from "@/store/journal-thunks";
-import { TextPromptDialog } from "../TextPromptDialog";
+import {
+  deleteAllData,
+  eraseResidualData,
+} from "@/store/journal/journal-thunks";
 
 const CONFIRMATION_WORD = "DELETE";
 

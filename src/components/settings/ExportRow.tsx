@@ -1,15 +1,15 @@
 import { View } from "react-native";
 import { ProgressBar, Text } from "react-native-paper";
-import { useExport } from "@/hooks/use-export";
+import { AppDialog } from "@/components/layout/AppDialog";
+import { DialogButtons } from "@/components/layout/DialogButtons";
+import { AppButton } from "@/components/ui/AppButton";
+import { LabeledRow } from "@/components/ui/LabeledRow";
+import { MutedText } from "@/components/ui/MutedText";
+import { useExport } from "@/hooks/export/use-export";
 import { useAppSelector } from "@/hooks/use-store";
 import { formatCount } from "@/lib/text";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
 import { layout } from "@/styles/layout";
-import { AppButton } from "../AppButton";
-import { AppDialog } from "../AppDialog";
-import { DialogButtons } from "../DialogButtons";
-import { LabeledRow } from "../LabeledRow";
-import { MutedText } from "../MutedText";
 
 export function ExportRow() {
   const isPro = useAppSelector(selectIsPro);

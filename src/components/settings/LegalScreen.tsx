@@ -1,10 +1,10 @@
 import { Text } from "react-native-paper";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { MutedText } from "@/components/ui/MutedText";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { formatCalendarDate } from "@/lib/dates";
 import legalText from "../../../assets/legal-text.json";
-import { ContentScrollView } from "../ContentScrollView";
-import { MutedText } from "../MutedText";
-import { ScreenLayout } from "../ScreenLayout";
-import { SectionCard } from "../SectionCard";
 
 export function LegalScreen({
   documentName,

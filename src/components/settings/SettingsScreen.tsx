@@ -1,12 +1,12 @@
 import Constants from "expo-constants";
 import { router } from "expo-router";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { LabeledRow } from "@/components/ui/LabeledRow";
+import { MutedText } from "@/components/ui/MutedText";
+import { SectionCard } from "@/components/ui/SectionCard";
 import { layout } from "@/styles/layout";
 import legalText from "../../../assets/legal-text.json";
-import { ContentScrollView } from "../ContentScrollView";
-import { LabeledRow } from "../LabeledRow";
-import { MutedText } from "../MutedText";
-import { ScreenLayout } from "../ScreenLayout";
-import { SectionCard } from "../SectionCard";
 import { DataSection } from "./DataSection";
 import { SubscriptionSection } from "./SubscriptionSection";
 

@@ -1,7 +1,10 @@
+import { BILLING_MESSAGES } from "@/components/paywall/billing-messages";
+import { LabeledRow } from "@/components/ui/LabeledRow";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { useServices } from "@/contexts/services-context";
+import { useSnackbar } from "@/contexts/snackbar-context";
+import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
-import { useProGate } from "@/hooks/use-pro-gate";
-import { useServices } from "@/hooks/use-services";
-import { useSnackbar } from "@/hooks/use-snackbar";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import {
   formatEntryUsage,
@@ -10,9 +13,6 @@ import {
 import { selectProStatus } from "@/store/entitlement/entitlement-slice";
 import { restorePurchases } from "@/store/entitlement/entitlement-thunks";
 import { selectOwnEntryCount } from "@/store/entries/entries-slice";
-import { LabeledRow } from "../LabeledRow";
-import { BILLING_MESSAGES } from "../paywall/billing-messages";
-import { SectionCard } from "../SectionCard";
 
 export function SubscriptionSection() {
   const dispatch = useAppDispatch();

@@ -1,4 +1,4 @@
-import { processInBatches } from "../batches";
+import { processInBatches } from "@/lib/batches";
 
 export type CsvValue = string | number | boolean | null | string[];
 

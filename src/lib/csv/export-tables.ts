@@ -2,8 +2,8 @@ import {
   computeEntryScore,
   computeOverallScore,
   SCORE_DIMENSIONS,
-} from "../scores";
-import type { Bottle, Collection, Entry, FlightItem } from "../types";
+} from "@/lib/scores";
+import type { Bottle, Collection, Entry, FlightItem } from "@/lib/types";
 import { encodeCsv, type CsvColumns, type CsvValue } from "./csv-writer";
 
 type ExportedJournal = {

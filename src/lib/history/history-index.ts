@@ -1,7 +1,7 @@
-import type { EntryCategory } from "../categories";
-import { foldText } from "../fold-text";
-import type { Entry } from "../types";
-import type { WordField } from "../word-list";
+import type { EntryCategory } from "@/lib/categories";
+import { foldText } from "@/lib/fold-text";
+import type { Entry } from "@/lib/types";
+import type { WordField } from "@/lib/word-list";
 import { addUsage, removeUsage, type UsageTable } from "./usage-table";
 
 export type LineField = "producer" | "occasion" | "location";

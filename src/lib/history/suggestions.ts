@@ -1,8 +1,8 @@
-import type { EntryCategory } from "../categories";
-import { takeFirstSorted } from "../ordering";
-import { normalizeLine } from "../text";
-import type { Entry } from "../types";
-import type { WordField, WordListValue } from "../word-list";
+import type { EntryCategory } from "@/lib/categories";
+import { takeFirstSorted } from "@/lib/ordering";
+import { normalizeLine } from "@/lib/text";
+import type { Entry } from "@/lib/types";
+import type { WordField, WordListValue } from "@/lib/word-list";
 import {
   getDrinkKey,
   getUsageTable,

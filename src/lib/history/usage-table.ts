@@ -1,6 +1,6 @@
-import { foldText } from "../fold-text";
-import { compareEntries, findInsertionIndex } from "../ordering";
-import type { Entry } from "../types";
+import { foldText } from "@/lib/fold-text";
+import { compareEntries, findInsertionIndex } from "@/lib/ordering";
+import type { Entry } from "@/lib/types";
 
 /** One distinct value, such as a drink or a tag, and the entries that use it. */
 export type Usage = {

@@ -2,8 +2,8 @@ import {
   DRINK_CATEGORIES,
   type DrinkCategory,
   type EntryCategory,
-} from "../categories";
-import type { WordField } from "../word-list";
+} from "@/lib/categories";
+import type { WordField } from "@/lib/word-list";
 
 // Each list starts with its ten most useful words, which show without "More".
 const WORDS: Record<WordField, Record<DrinkCategory, string>> = {

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { DRINK_CATEGORIES } from "../categories";
-import type { Bottle } from "../types";
+import { DRINK_CATEGORIES } from "@/lib/categories";
+import type { Bottle } from "@/lib/types";
 import {
   calendarDateSchema,
   createNameSchema,

@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { ENTRY_CATEGORIES } from "../categories";
-import { dropInactiveValues, type EntryFormValues } from "../entry-form";
-import { getGlassName } from "../flight-form";
-import { MAX_SCORE, SCORE_STEP } from "../scores";
-import { commitPendingWords, type WordField } from "../word-list";
+import { ENTRY_CATEGORIES } from "@/lib/categories";
+import { dropInactiveValues, type EntryFormValues } from "@/lib/entry-form";
+import { getGlassName } from "@/lib/flight-form";
+import { MAX_SCORE, SCORE_STEP } from "@/lib/scores";
+import { commitPendingWords, type WordField } from "@/lib/word-list";
 import {
   calendarDateSchema,
   createNameSchema,

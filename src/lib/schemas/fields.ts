@@ -4,7 +4,7 @@ import {
   formatNumber,
   normalizeLine,
   normalizeText,
-} from "../text";
+} from "@/lib/text";
 
 const MAX_LINE_LENGTH = 120;
 const MAX_NOTES_LENGTH = 10_000;

@@ -1,7 +1,7 @@
 import Fuse from "fuse.js";
-import { foldText } from "../fold-text";
-import { normalizeText } from "../text";
-import type { Entry } from "../types";
+import { foldText } from "@/lib/fold-text";
+import { normalizeText } from "@/lib/text";
+import type { Entry } from "@/lib/types";
 import {
   mergeRanges,
   unfoldRanges,

@@ -1,5 +1,5 @@
-import { foldText } from "../fold-text";
-import { normalizeLine } from "../text";
+import { foldText } from "@/lib/fold-text";
+import { normalizeLine } from "@/lib/text";
 
 const MAX_RECENT_SEARCH_COUNT = 10;
 

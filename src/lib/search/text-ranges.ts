@@ -1,4 +1,4 @@
-import { foldText } from "../fold-text";
+import { foldText } from "@/lib/fold-text";
 
 /** UTF-16 offsets: start is inclusive and end is exclusive. */
 export type TextRange = { start: number; end: number };

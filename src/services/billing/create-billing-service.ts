@@ -61,7 +61,7 @@ export function createBillingService({
   }
 
   /** Keeps this app's purchases and acknowledges them. The next query retries a failed acknowledgement. */
-  function acceptPurchases(allPurchases: NativePurchase[]) {
+  function filterAndAcknowledgePurchases(allPurchases: NativePurchase[]) {
     const purchases = allPurchases.filter((purchase) =>
       purchase.productIds.some((id) => productIds.includes(id)),
     );
@@ -85,7 +85,7 @@ export function createBillingService({
 
   function queryPurchases() {
     return runTimedRequest(async () =>
-      acceptPurchases(
+      filterAndAcknowledgePurchases(
         unwrapResult(await getNativeModule().queryPurchases()).purchases,
       ),
     );
@@ -112,7 +112,9 @@ export function createBillingService({
         offerToken,
       );
       if (result.ok)
-        return toPurchaseOutcome(acceptPurchases(result.purchases));
+        return toPurchaseOutcome(
+          filterAndAcknowledgePurchases(result.purchases),
+        );
       const failureClass = classifyFailure(result.failure);
       if (failureClass === "unreachable")
         throw createStoreError(result.failure);

@@ -4,13 +4,13 @@ import {
   stepQuantity,
   type BottleFormValues,
 } from "@/lib/schemas/bottle";
-import { bottleDeleted } from "../events";
+import { bottleDeleted } from "@/store/events";
 import {
   createProWrite,
   parseInput,
   requireRecord,
   type WriteThunk,
-} from "../write-path";
+} from "@/store/write-path";
 import { bottleSaved, selectBottleById } from "./bottles-slice";
 
 export function saveBottle(

@@ -5,8 +5,8 @@ import {
 } from "@reduxjs/toolkit";
 import { compareBottles } from "@/lib/ordering";
 import type { Bottle } from "@/lib/types";
-import { allDataDeleted, bottleDeleted, journalLoaded } from "../events";
-import { findEntity } from "../find-entity";
+import { allDataDeleted, bottleDeleted, journalLoaded } from "@/store/events";
+import { findEntity } from "@/store/find-entity";
 
 const adapter = createEntityAdapter<Bottle>({ sortComparer: compareBottles });
 

@@ -1,7 +1,7 @@
 import * as repository from "@/db/collection-repository";
 import { collectionNameSchema } from "@/lib/schemas/collection";
 import type { Collection, CollectionMember } from "@/lib/types";
-import { selectEntryById } from "../entries/entries-slice";
+import { selectEntryById } from "@/store/entries/entries-slice";
 import {
   createProWrite,
   parseInput,
@@ -9,7 +9,7 @@ import {
   WriteRejectedError,
   type WriteContext,
   type WriteThunk,
-} from "../write-path";
+} from "@/store/write-path";
 import {
   collectionDeleted,
   collectionSaved,

@@ -7,14 +7,14 @@ import {
 } from "@reduxjs/toolkit";
 import { compareNames } from "@/lib/text";
 import type { Collection } from "@/lib/types";
-import { selectEntries } from "../entries/entries-slice";
+import { selectEntries } from "@/store/entries/entries-slice";
 import {
   allDataDeleted,
   entryDeleted,
   examplesRemoved,
   journalLoaded,
-} from "../events";
-import { findEntity } from "../find-entity";
+} from "@/store/events";
+import { findEntity } from "@/store/find-entity";
 
 const adapter = createEntityAdapter<Collection>({ sortComparer: compareNames });
 

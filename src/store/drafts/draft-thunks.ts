@@ -1,7 +1,7 @@
 import { deleteDraft, upsertDraft } from "@/db/draft-repository";
 import type { EntryFormValues } from "@/lib/entry-form";
-import type { AppThunk } from "../thunk-context";
-import { createWrite, type WriteThunk } from "../write-path";
+import type { AppThunk } from "@/store/thunk-context";
+import { createWrite, type WriteThunk } from "@/store/write-path";
 import { draftDeleted, draftReverted, draftSaved } from "./drafts-slice";
 
 /** Holds values for the next flushDraft. It dispatches no action, so a keystroke runs no selector. */

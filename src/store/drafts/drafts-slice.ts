@@ -10,8 +10,8 @@ import {
   entryDeleted,
   entrySaved,
   journalLoaded,
-} from "../events";
-import { findEntity } from "../find-entity";
+} from "@/store/events";
+import { findEntity } from "@/store/find-entity";
 
 const adapter = createEntityAdapter({
   selectId: (draft: EntryDraft) => draft.entryId,

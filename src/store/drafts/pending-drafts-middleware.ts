@@ -1,7 +1,7 @@
 import type { Middleware } from "@reduxjs/toolkit";
 import type { EntryFormValues } from "@/lib/entry-form";
-import { allDataDeleted, entryDeleted, entrySaved } from "../events";
-import type { ThunkContext } from "../thunk-context";
+import { allDataDeleted, entryDeleted, entrySaved } from "@/store/events";
+import type { ThunkContext } from "@/store/thunk-context";
 import { draftDeleted, draftReverted, draftSaved } from "./drafts-slice";
 
 /** Unstages values once they are written or obsolete, so that a late flush restores no draft. */

@@ -4,8 +4,8 @@ import {
   getProStatus,
   type ProStatus,
 } from "@/lib/entitlement";
-import { selectOwnEntryCount } from "../entries/entries-slice";
-import type { RootState } from "../root-reducer";
+import { selectOwnEntryCount } from "@/store/entries/entries-slice";
+import type { RootState } from "@/store/root-reducer";
 
 /** Selectors cannot read a clock, so the time at which the cache was last evaluated is state. */
 export const entitlementSlice = createSlice({

@@ -2,8 +2,8 @@ import type {
   PlanId,
   PurchaseOutcome,
 } from "@/services/billing/billing-service";
-import { saveSettings } from "../settings/settings-thunks";
-import type { AppThunk } from "../thunk-context";
+import { saveSettings } from "@/store/settings/settings-thunks";
+import type { AppThunk } from "@/store/thunk-context";
 import { entitlementEvaluated } from "./entitlement-slice";
 
 export type BillingOutcome =

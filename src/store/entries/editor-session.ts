@@ -8,10 +8,10 @@ import {
   type EntryPrefill,
 } from "@/lib/entry-form";
 import type { Entry } from "@/lib/types";
-import { selectBottleById } from "../bottles/bottles-slice";
-import { selectDraftByEntryId } from "../drafts/drafts-slice";
-import type { RootState } from "../root-reducer";
-import type { AppThunk } from "../thunk-context";
+import { selectBottleById } from "@/store/bottles/bottles-slice";
+import { selectDraftByEntryId } from "@/store/drafts/drafts-slice";
+import type { RootState } from "@/store/root-reducer";
+import type { AppThunk } from "@/store/thunk-context";
 import { selectEntryById } from "./entries-slice";
 
 /** The record that prefills a new entry; at most one id is set. */

@@ -9,7 +9,7 @@ import {
   examplesAdded,
   examplesRemoved,
   journalLoaded,
-} from "../events";
+} from "@/store/events";
 
 type EntriesState = readonly Entry[];
 type State = { entries: EntriesState };

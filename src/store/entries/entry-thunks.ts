@@ -10,10 +10,10 @@ import { FREE_ENTRY_LIMIT } from "@/lib/entitlement";
 import type { EntryFormValues } from "@/lib/entry-form";
 import { createEntryFormSchema } from "@/lib/schemas/entry";
 import type { Entry } from "@/lib/types";
-import { selectBottleById } from "../bottles/bottles-slice";
-import { draftDeleted } from "../drafts/drafts-slice";
-import { selectIsPro } from "../entitlement/entitlement-slice";
-import { entryDeleted, entrySaved } from "../events";
+import { selectBottleById } from "@/store/bottles/bottles-slice";
+import { draftDeleted } from "@/store/drafts/drafts-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { entryDeleted, entrySaved } from "@/store/events";
 import {
   assertPro,
   createWrite,
@@ -22,7 +22,7 @@ import {
   WriteRejectedError,
   type WriteContext,
   type WriteThunk,
-} from "../write-path";
+} from "@/store/write-path";
 import { selectEntryById } from "./entries-slice";
 
 async function assertBelowEntryLimit({ transaction, state }: WriteContext) {

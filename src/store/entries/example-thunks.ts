@@ -1,7 +1,11 @@
 import { deleteEntries, insertEntries } from "@/db/entry-repository";
 import { createExampleEntries } from "@/lib/examples";
-import { examplesAdded, examplesRemoved } from "../events";
-import { createWrite, updateSettings, type WriteThunk } from "../write-path";
+import { examplesAdded, examplesRemoved } from "@/store/events";
+import {
+  createWrite,
+  updateSettings,
+  type WriteThunk,
+} from "@/store/write-path";
 import { selectExampleIds, selectHasExamples } from "./entries-slice";
 
 /** Adds the examples unless any is present, and completes onboarding in the same transaction. */

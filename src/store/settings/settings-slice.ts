@@ -5,7 +5,7 @@ import {
   entrySaved,
   examplesAdded,
   journalLoaded,
-} from "../events";
+} from "@/store/events";
 
 export const INITIAL_SETTINGS: Settings = {
   ageConfirmedAt: null,

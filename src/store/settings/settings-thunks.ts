@@ -1,6 +1,10 @@
 import { addRecentSearch } from "@/lib/search/recent-searches";
 import type { Settings } from "@/lib/types";
-import { createWrite, updateSettings, type WriteThunk } from "../write-path";
+import {
+  createWrite,
+  updateSettings,
+  type WriteThunk,
+} from "@/store/write-path";
 import { settingsSaved } from "./settings-slice";
 
 export function saveSettings(

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 import { BottleEditorScreen } from "@/components/bottle/BottleEditorScreen";
-import { NotFoundScreen } from "@/components/NotFoundScreen";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectBottleById } from "@/store/bottles/bottles-slice";
 

@@ -1,13 +1,13 @@
 import { useState } from "react";
+import { DeleteEntryDialog } from "@/components/entry/DeleteEntryDialog";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { AppIconButton } from "@/components/ui/AppIconButton";
+import { useEntryNavigation } from "@/hooks/entry/use-entry-navigation";
 import { useDetailRecord } from "@/hooks/use-detail-record";
-import { useEntryNavigation } from "@/hooks/use-entry-navigation";
 import { useAppSelector } from "@/hooks/use-store";
 import { selectEntryById } from "@/store/entries/entries-slice";
 import { deleteEntry } from "@/store/entries/entry-thunks";
-import { AppIconButton } from "../../AppIconButton";
-import { NotFoundScreen } from "../../NotFoundScreen";
-import { ScreenLayout } from "../../ScreenLayout";
-import { DeleteEntryDialog } from "../DeleteEntryDialog";
 import { EntrySections } from "./EntrySections";
 
 export function EntryDetailScreen({ entryId }: { entryId: string }) {

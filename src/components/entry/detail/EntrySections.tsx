@@ -1,5 +1,14 @@
 import { router } from "expo-router";
-import { useHistoryIndex } from "@/hooks/use-history-index";
+import { BottleLinkRow } from "@/components/bottle/BottleLinkRow";
+import { EntryCollections } from "@/components/collection/EntryCollections";
+import { RelatedTastings } from "@/components/entry/RelatedTastings";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
+import { ScoreBadge } from "@/components/score/ScoreBadge";
+import { ScoreBars } from "@/components/score/ScoreBars";
+import { NotesCard } from "@/components/ui/NotesCard";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { SummaryCard } from "@/components/ui/SummaryCard";
+import { useHistoryIndex } from "@/contexts/history-context";
 import { useAppSelector } from "@/hooks/use-store";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { formatCalendarDate } from "@/lib/dates";
@@ -8,16 +17,7 @@ import { computeEntryScore } from "@/lib/scores";
 import { joinParts } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import { selectBottleById } from "@/store/bottles/bottles-slice";
-import { BottleLinkRow } from "../../bottle/BottleLinkRow";
-import { EntryCollections } from "../../collection/EntryCollections";
-import { ContentScrollView } from "../../ContentScrollView";
-import { NotesCard } from "../../NotesCard";
-import { ScoreBadge } from "../../ScoreBadge";
-import { SectionCard } from "../../SectionCard";
-import { SummaryCard } from "../../SummaryCard";
-import { RelatedTastings } from "../RelatedTastings";
 import { FlightItemList } from "./FlightItemList";
-import { ScoreBars } from "./ScoreBars";
 import { WordsCard } from "./WordsCard";
 
 export function EntrySections({ entry }: { entry: Entry }) {
@@ -37,7 +37,7 @@ export function EntrySections({ entry }: { entry: Entry }) {
             diameter={64}
           />
         }
-        facts={[
+        attributes={[
           {
             label: "Category",
             icon: CATEGORY_ICONS[entry.category],

@@ -1,5 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
+import { ScoreBadge } from "@/components/score/ScoreBadge";
+import { ScoreBars } from "@/components/score/ScoreBars";
+import { ListRow } from "@/components/ui/ListRow";
+import { MutedText } from "@/components/ui/MutedText";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { TextBadge } from "@/components/ui/TextBadge";
 import {
   computeOverallScore,
   findHighestItems,
@@ -8,12 +14,6 @@ import {
 import type { FlightItem } from "@/lib/types";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
-import { ListRow } from "../../ListRow";
-import { MutedText } from "../../MutedText";
-import { ScoreBadge } from "../../ScoreBadge";
-import { SectionCard } from "../../SectionCard";
-import { TextBadge } from "../../TextBadge";
-import { ScoreBars } from "./ScoreBars";
 
 export function FlightItemList({ items }: { items: FlightItem[] }) {
   if (items.length === 0) return null;

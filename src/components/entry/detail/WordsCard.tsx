@@ -1,6 +1,6 @@
+import { SectionCard } from "@/components/ui/SectionCard";
+import { TextBadge } from "@/components/ui/TextBadge";
 import { layout } from "@/styles/layout";
-import { SectionCard } from "../../SectionCard";
-import { TextBadge } from "../../TextBadge";
 
 export function WordsCard({
   title,

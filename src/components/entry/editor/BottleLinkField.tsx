@@ -1,18 +1,18 @@
 import { useState } from "react";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useProGate } from "@/hooks/use-pro-gate";
+import { BottleLinkRow } from "@/components/bottle/BottleLinkRow";
+import { AppDialog } from "@/components/layout/AppDialog";
+import { DialogButtons } from "@/components/layout/DialogButtons";
+import { OptionList } from "@/components/layout/OptionList";
+import { AppButton } from "@/components/ui/AppButton";
+import { AppIconButton } from "@/components/ui/AppIconButton";
+import { LabeledRow } from "@/components/ui/LabeledRow";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { useProGate } from "@/hooks/entitlement/use-pro-gate";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { useAppSelector } from "@/hooks/use-store";
-import { useFormSelector } from "@/hooks/use-validated-form";
 import { joinParts } from "@/lib/text";
 import { selectBottles } from "@/store/bottles/bottles-slice";
-import { AppButton } from "../../AppButton";
-import { AppDialog } from "../../AppDialog";
-import { AppIconButton } from "../../AppIconButton";
-import { BottleLinkRow } from "../../bottle/BottleLinkRow";
-import { DialogButtons } from "../../DialogButtons";
-import { LabeledRow } from "../../LabeledRow";
-import { OptionList } from "../../OptionList";
-import { SectionCard } from "../../SectionCard";
 
 type BottleLinkFieldProps = { form: EntryForm; storedBottleId: string | null };
 

@@ -1,14 +1,14 @@
 import { useRef, useState } from "react";
 import { Keyboard, type TextInput } from "react-native";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useFormSelector } from "@/hooks/use-validated-form";
+import { CategoryChips } from "@/components/form/CategoryChips";
+import { FormTextField } from "@/components/form/FormTextField";
+import { ProducerYearFields } from "@/components/form/ProducerYearFields";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { ENTRY_CATEGORIES, type EntryCategory } from "@/lib/categories";
 import type { Entry } from "@/lib/types";
-import { CategoryChips } from "../../form/CategoryChips";
-import { FormTextField } from "../../form/FormTextField";
-import { ProducerYearFields } from "../../form/ProducerYearFields";
-import { PROPER_NAME_PROPS } from "../../form/TextField";
-import { SectionCard } from "../../SectionCard";
 import { DrinkSuggestions } from "./DrinkSuggestions";
 import { ValueSuggestions } from "./ValueSuggestions";
 

@@ -1,16 +1,16 @@
 import { Pressable, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useHistoryIndex } from "@/hooks/use-history-index";
+import { MutedText } from "@/components/ui/MutedText";
+import { useHistoryIndex } from "@/contexts/history-context";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
-import { useFormSelector } from "@/hooks/use-validated-form";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { suggestDrinks } from "@/lib/history/suggestions";
 import { joinParts } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import { layout } from "@/styles/layout";
 import { RADIUS, SPACING } from "@/styles/tokens";
-import { MutedText } from "../../MutedText";
 
 type DrinkSuggestionsProps = {
   form: EntryForm;

@@ -1,10 +1,10 @@
-import { useEntryEditor } from "@/hooks/use-entry-editor";
-import { useFormSelector } from "@/hooks/use-validated-form";
+import { EditorLayout } from "@/components/form/EditorLayout";
+import { FormScrollView } from "@/components/form/FormScrollView";
+import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
+import { AppButton } from "@/components/ui/AppButton";
+import { useEntryEditor } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import type { EditorSession } from "@/store/entries/editor-session";
-import { AppButton } from "../../AppButton";
-import { ConfirmationDialog } from "../../ConfirmationDialog";
-import { EditorLayout } from "../../form/EditorLayout";
-import { FormScrollView } from "../../form/FormScrollView";
 import { EntryFields } from "./EntryFields";
 import { ExampleNotice } from "./ExampleNotice";
 import { FlightNavigator } from "./FlightNavigator";

@@ -1,10 +1,10 @@
 import { useState } from "react";
+import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { useAppDispatch } from "@/hooks/use-store";
 import {
   createEditorSession,
   type PrefillSource,
 } from "@/store/entries/editor-session";
-import { NotFoundScreen } from "../../NotFoundScreen";
 import { EntryEditor } from "./EntryEditor";
 
 type EntryEditorScreenProps = {

@@ -1,9 +1,9 @@
 import { useState } from "react";
-import type { EntryForm } from "@/hooks/use-entry-editor";
+import { FormTextField, NOTES_PROPS } from "@/components/form/FormTextField";
+import { SectionCard } from "@/components/ui/SectionCard";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import type { Entry } from "@/lib/types";
 import type { EditorSession } from "@/store/entries/editor-session";
-import { FormTextField, NOTES_PROPS } from "../../form/FormTextField";
-import { SectionCard } from "../../SectionCard";
 import { BottleLinkField } from "./BottleLinkField";
 import { DrinkFields } from "./DrinkFields";
 import { FlightFields } from "./FlightFields";

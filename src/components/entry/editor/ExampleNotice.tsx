@@ -1,8 +1,8 @@
 import { clsx } from "clsx";
+import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import { useAppSelector } from "@/hooks/use-store";
 import { FREE_ENTRY_LIMIT } from "@/lib/entitlement";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { NoticeBanner } from "../../NoticeBanner";
 
 export function ExampleNotice() {
   const isPro = useAppSelector(selectIsPro);

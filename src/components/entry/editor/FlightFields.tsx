@@ -1,17 +1,20 @@
 import { useState } from "react";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useServices } from "@/hooks/use-services";
-import { useSnackbar } from "@/hooks/use-snackbar";
-import { useFieldError, useFormSelector } from "@/hooks/use-validated-form";
+import { ScrollAnchor } from "@/components/form/ScrollAnchor";
+import { AppButton } from "@/components/ui/AppButton";
+import { FieldError } from "@/components/ui/FieldError";
+import { useServices } from "@/contexts/services-context";
+import { useSnackbar } from "@/contexts/snackbar-context";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import {
+  useFieldError,
+  useFormSelector,
+} from "@/hooks/form/use-validated-form";
 import { createEmptyFlightItem, getGlassName } from "@/lib/flight-form";
 import {
   FLIGHT_LIMIT_MESSAGE,
   MAX_FLIGHT_ITEM_COUNT,
 } from "@/lib/schemas/entry";
 import { playHaptic } from "@/services/haptics";
-import { AppButton } from "../../AppButton";
-import { FieldError } from "../../form/FieldError";
-import { ScrollAnchor } from "../../form/ScrollAnchor";
 import { FlightItemCard } from "./FlightItemCard";
 
 export function FlightFields({ form }: { form: EntryForm }) {

@@ -1,18 +1,18 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useFlightItemScore } from "@/hooks/use-flight-item-score";
-import { useParentScrollAnchors } from "@/hooks/use-scroll-anchors";
+import { FormTextField } from "@/components/form/FormTextField";
+import { ScrollAnchor } from "@/components/form/ScrollAnchor";
+import { ScoreBadge } from "@/components/score/ScoreBadge";
+import { AppIconButton } from "@/components/ui/AppIconButton";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
+import { useParentScrollAnchors } from "@/contexts/scroll-anchors-context";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFlightItemScore } from "@/hooks/entry/use-flight-item-score";
 import { getGlassName } from "@/lib/flight-form";
 import { layout } from "@/styles/layout";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
-import { AppIconButton } from "../../AppIconButton";
-import { FormTextField } from "../../form/FormTextField";
-import { ScrollAnchor } from "../../form/ScrollAnchor";
-import { PROPER_NAME_PROPS } from "../../form/TextField";
-import { ScoreBadge } from "../../ScoreBadge";
-import { SectionCard } from "../../SectionCard";
 import { ScoreFields } from "./ScoreFields";
 
 type FlightItemCardProps = {

@@ -1,15 +1,15 @@
 import { Pressable, ScrollView, View } from "react-native";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useFlightItemScore } from "@/hooks/use-flight-item-score";
-import type { ScrollAnchors } from "@/hooks/use-scroll-anchors";
+import { ScoreBadge } from "@/components/score/ScoreBadge";
+import { MutedText } from "@/components/ui/MutedText";
+import type { ScrollAnchors } from "@/contexts/scroll-anchors-context";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFlightItemScore } from "@/hooks/entry/use-flight-item-score";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
-import { useFormSelector } from "@/hooks/use-validated-form";
 import { getGlassName } from "@/lib/flight-form";
 import { describeScore } from "@/lib/scores";
 import { layout } from "@/styles/layout";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
-import { MutedText } from "../../MutedText";
-import { ScoreBadge } from "../../ScoreBadge";
 import { FormOverallScore } from "./FormOverallScore";
 
 type FlightNavigatorProps = { form: EntryForm; anchors: ScrollAnchors };

@@ -1,7 +1,7 @@
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useFormSelector } from "@/hooks/use-validated-form";
+import { ScoreBadge } from "@/components/score/ScoreBadge";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { computeEntryScore } from "@/lib/scores";
-import { ScoreBadge } from "../../ScoreBadge";
 
 export function FormOverallScore({ form }: { form: EntryForm }) {
   return (

@@ -1,8 +1,8 @@
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useFormSelector } from "@/hooks/use-validated-form";
-import { DateInput } from "../../form/DateInput";
-import { FormTextField } from "../../form/FormTextField";
-import { SectionCard } from "../../SectionCard";
+import { DateInput } from "@/components/form/DateInput";
+import { FormTextField } from "@/components/form/FormTextField";
+import { SectionCard } from "@/components/ui/SectionCard";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { ValueSuggestions } from "./ValueSuggestions";
 
 export function OccasionFields({ form }: { form: EntryForm }) {

@@ -1,15 +1,15 @@
 import { Pressable, StyleSheet } from "react-native";
 import { Icon } from "react-native-paper";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useParentScrollAnchors } from "@/hooks/use-scroll-anchors";
-import { useServices } from "@/hooks/use-services";
+import { MutedText } from "@/components/ui/MutedText";
+import { useParentScrollAnchors } from "@/contexts/scroll-anchors-context";
+import { useServices } from "@/contexts/services-context";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
-import { useFormSelector } from "@/hooks/use-validated-form";
 import { formatRelativeDate } from "@/lib/dates";
 import { joinParts } from "@/lib/text";
 import { layout } from "@/styles/layout";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
-import { MutedText } from "../../MutedText";
 
 /** The editor's first line; it scrolls to the fields that it summarizes. */
 export function OccasionSummary({ form }: { form: EntryForm }) {

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Text } from "react-native-paper";
-import type { EntryForm } from "@/hooks/use-entry-editor";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useFormField } from "@/hooks/use-validated-form";
+import { ScoreSlider } from "@/components/score/ScoreSlider";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormField } from "@/hooks/form/use-validated-form";
 import type { EntryFormValues } from "@/lib/entry-form";
 import {
   SCORE_DIMENSIONS,
@@ -9,7 +10,6 @@ import {
   type ScoreDimension,
 } from "@/lib/scores";
 import { SPACING } from "@/styles/tokens";
-import { ScoreSlider } from "../../form/ScoreSlider";
 
 type ScoreFieldsProps = {
   form: EntryForm;

@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useHistoryIndex } from "@/hooks/use-history-index";
-import { useFormSelector } from "@/hooks/use-validated-form";
+import { AppChip } from "@/components/ui/AppChip";
+import { useHistoryIndex } from "@/contexts/history-context";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import type { LineField } from "@/lib/history/history-index";
 import { suggestFieldValues } from "@/lib/history/suggestions";
 import { layout } from "@/styles/layout";
-import { AppChip } from "../../AppChip";
 
 type ValueSuggestionsProps = {
   form: EntryForm;

@@ -1,14 +1,14 @@
-import type { EntryForm } from "@/hooks/use-entry-editor";
-import { useHistoryIndex } from "@/hooks/use-history-index";
-import { useFormSelector } from "@/hooks/use-validated-form";
+import { ChipInput } from "@/components/form/ChipInput";
+import { ScrollAnchor } from "@/components/form/ScrollAnchor";
+import { useHistoryIndex } from "@/contexts/history-context";
+import type { EntryForm } from "@/hooks/entry/use-entry-editor";
+import { useFormSelector } from "@/hooks/form/use-validated-form";
 import {
   findDrinkTastings,
   rankWordCandidates,
 } from "@/lib/history/suggestions";
 import type { Entry } from "@/lib/types";
 import type { WordField } from "@/lib/word-list";
-import { ChipInput } from "../../form/ChipInput";
-import { ScrollAnchor } from "../../form/ScrollAnchor";
 
 type WordListFieldProps = {
   form: EntryForm;

@@ -1,0 +1,79 @@
+import { useRecyclingState } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, {
+  type SwipeableMethods,
+} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { AppIconButton } from "@/components/ui/AppIconButton";
+import { useThemeTokens } from "@/hooks/use-theme-tokens";
+import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
+
+type SwipeableRowProps = {
+  record: { id: string; name: string };
+  onEdit: () => void;
+  onDelete: () => void;
+  /** isSwiped lets the row ignore the press that ends a swipe. */
+  renderRow: (isSwiped: boolean) => ReactNode;
+};
+
+/** A list row that reveals Edit and Delete when swiped left. */
+export function SwipeableRow({
+  record,
+  onEdit,
+  onDelete,
+  renderRow,
+}: SwipeableRowProps) {
+  const { colors } = useThemeTokens();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiped, setIsSwiped] = useRecyclingState(false, [record.id]);
+
+  // FlashList reuses this component for other records.
+  useEffect(() => swipeableRef.current?.reset(), [record.id]);
+
+  function runAction(action: () => void) {
+    swipeableRef.current?.close();
+    action();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+      renderRightActions={() => (
+        <View style={styles.actions}>
+          {isSwiped && (
+            <>
+              <AppIconButton
+                icon="pencil-outline"
+                label={`Edit ${record.name}`}
+                containerColor={colors.primary}
+                iconColor={colors.onPrimary}
+                onPress={() => runAction(onEdit)}
+              />
+              <AppIconButton
+                icon="trash-can-outline"
+                label={`Delete ${record.name}`}
+                containerColor={colors.error}
+                iconColor={colors.onError}
+                onPress={() => runAction(onDelete)}
+              />
+            </>
+          )}
+        </View>
+      )}
+    >
+      {renderRow(isSwiped)}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    width: 2 * MIN_TOUCH_SIZE + 3 * SPACING.md,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-evenly",
+  },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { Icon } from "react-native-paper";
+import { useThemeTokens } from "@/hooks/use-theme-tokens";
+import { layout } from "@/styles/layout";
+import { SPACING } from "@/styles/tokens";
+import { MutedText } from "./MutedText";
+
+export type Attribute = { icon: string; label: string; text: string | null };
+
+/** Shows the attributes that have text. */
+export function AttributeList({ attributes }: { attributes: Attribute[] }) {
+  const { colors } = useThemeTokens();
+  return attributes
+    .filter(({ text }) => text !== null)
+    .map(({ icon, label, text }) => (
+      <View
+        key={label}
+        accessible
+        role="group"
+        aria-label={`${label}: ${text}`}
+        style={styles.attribute}
+      >
+        <View style={styles.icon}>
+          <Icon source={icon} size={16} color={colors.onSurfaceVariant} />
+        </View>
+        <MutedText style={layout.fill}>{text}</MutedText>
+      </View>
+    ));
+}
+
+const styles = StyleSheet.create({
+  attribute: { flexDirection: "row", gap: SPACING.sm },
+  icon: { paddingTop: 2 },
+});

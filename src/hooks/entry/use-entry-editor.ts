@@ -1,0 +1,95 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useServices } from "@/contexts/services-context";
+import { useSnackbar } from "@/contexts/snackbar-context";
+import { useDraftAutosave } from "@/hooks/draft/use-draft-autosave";
+import { useProGate } from "@/hooks/entitlement/use-pro-gate";
+import { useEditorForm } from "@/hooks/form/use-editor-form";
+import type { ValidatedForm } from "@/hooks/form/use-validated-form";
+import { useAppStore } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
+import { formatEntryUsage } from "@/lib/entitlement";
+import { hasInactiveValues, type EntryFormValues } from "@/lib/entry-form";
+import { createEntryFormSchema } from "@/lib/schemas/entry";
+import { discardDraft, flushDraft } from "@/store/drafts/draft-thunks";
+import {
+  selectCanAddEntry,
+  selectIsPro,
+} from "@/store/entitlement/entitlement-slice";
+import type { EditorSession } from "@/store/entries/editor-session";
+import { selectOwnEntryCount } from "@/store/entries/entries-slice";
+import { saveEntry } from "@/store/entries/entry-thunks";
+import type { WriteThunk } from "@/store/write-path";
+
+export type EntryForm = ValidatedForm<EntryFormValues>;
+
+/** The screen that follows a successful save. */
+type SaveDestination = "detail" | "next-entry";
+
+/** The entry editor's form and every way out of it. */
+export function useEntryEditor(session: EditorSession) {
+  const { entryId } = session;
+  const store = useAppStore();
+  const { createId } = useServices();
+  const requireAccess = useProGate();
+  const showSnackbar = useSnackbar();
+  const runWrite = useWrite();
+  const [unconfirmedDestination, setUnconfirmedDestination] =
+    useState<SaveDestination | null>(null);
+  const { form, anchors, leaveGuard, isSaving, validateForm, saveForm } =
+    useEditorForm({
+      initialValues: session.initialValues,
+      isInitiallyUnsaved: session.isResumed,
+      createSchema: createEntryFormSchema,
+      createSaveWrite: (values) => saveEntry(entryId, values),
+    });
+  useDraftAutosave(form, session, !leaveGuard.isLeaving);
+
+  function openDetail() {
+    // dismissTo matches by route name, so for a duplicate it would reuse the original's screen.
+    if (session.storedEntry) router.dismissTo(`/entries/${entryId}`);
+    else router.replace(`/entries/${entryId}`);
+  }
+
+  async function openNextEntry() {
+    const canAddEntry = await requireAccess(selectCanAddEntry);
+    const state = store.getState();
+    showSnackbar(
+      selectIsPro(state)
+        ? "Saved"
+        : `Saved · ${formatEntryUsage(selectOwnEntryCount(state))}`,
+    );
+    if (!canAddEntry) return openDetail();
+    router.replace({
+      pathname: "/entries/new",
+      params: { entryId: createId(), previousEntryId: entryId },
+    });
+  }
+
+  function commitSave(destination: SaveDestination) {
+    return saveForm(destination === "detail" ? openDetail : openNextEntry);
+  }
+
+  async function requestSave(destination: SaveDestination) {
+    if (!hasInactiveValues(form.state.values)) return commitSave(destination);
+    if (await validateForm()) setUnconfirmedDestination(destination);
+  }
+
+  async function leaveAfterWrite(write: WriteThunk) {
+    if (await runWrite(write)) leaveGuard.confirmLeave();
+  }
+
+  return {
+    form,
+    anchors,
+    leaveGuard,
+    isSaving,
+    requestSave,
+    commitSave,
+    /** Set while a save that would drop scores or flight items awaits confirmation. */
+    unconfirmedDestination,
+    cancelSave: () => setUnconfirmedDestination(null),
+    leaveWithDraft: () => leaveAfterWrite(flushDraft(entryId)),
+    leaveWithoutDraft: () => leaveAfterWrite(discardDraft(entryId)),
+  };
+}

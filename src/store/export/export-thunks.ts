@@ -1,0 +1,73 @@
+import { createExportTables } from "@/lib/csv/export-tables";
+import { toCalendarDate } from "@/lib/dates";
+import { selectBottles } from "@/store/bottles/bottles-slice";
+import { selectCollections } from "@/store/collections/collections-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
+import type { AppThunk } from "@/store/thunk-context";
+import type { WriteFailure } from "@/store/write-path";
+
+export type ExportedFile = {
+  title: string;
+  fileName: string;
+  rowCount: number;
+};
+
+type ExportResult = { ok: true; files: ExportedFile[] } | WriteFailure;
+
+/** Writes all three CSV files or none. onProgress receives the fraction of rows encoded. */
+export function exportJournal(
+  onProgress: (fraction: number) => void,
+): AppThunk<Promise<ExportResult>> {
+  return async (dispatch, getState, { fileSharing, getCurrentTime }) => {
+    dispatch(evaluateEntitlement());
+    const state = getState();
+    if (!selectIsPro(state))
+      return {
+        ok: false,
+        reason: "pro-required",
+        message: "Export needs Palatebook Pro.",
+      };
+
+    const journal = {
+      entries: state.entries,
+      bottles: selectBottles(state),
+      collections: selectCollections(state),
+    };
+    const tables = createExportTables(
+      journal,
+      toCalendarDate(getCurrentTime()),
+    );
+    const totalRowCount = tables.reduce(
+      (total, { rowCount }) => total + rowCount,
+      0,
+    );
+    let encodedRowCount = 0;
+    try {
+      await fileSharing.deleteFiles();
+      for (const table of tables) {
+        const content = await table.encodeContent((batchRowCount) => {
+          encodedRowCount += batchRowCount;
+          onProgress(encodedRowCount / totalRowCount);
+        });
+        await fileSharing.writeFile(table.fileName, content);
+      }
+    } catch {
+      await Promise.allSettled([fileSharing.deleteFiles()]);
+      return {
+        ok: false,
+        reason: "storage",
+        message:
+          "Couldn’t write the export files. Check that this device has free space, then try again.",
+      };
+    }
+    return {
+      ok: true,
+      files: tables.map(({ title, fileName, rowCount }) => ({
+        title,
+        fileName,
+        rowCount,
+      })),
+    };
+  };
+}

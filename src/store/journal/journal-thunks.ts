@@ -1,0 +1,88 @@
+import {
+  compactDatabase,
+  createDatabase,
+  NewerSchemaError,
+  prepareDatabase,
+} from "@/db/database";
+import { deleteJournal, readJournal } from "@/db/journal-repository";
+import type { Database } from "@/db/tables";
+import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
+import { allDataDeleted, journalLoaded } from "@/store/events";
+import { INITIAL_SETTINGS } from "@/store/settings/settings-slice";
+import { getDatabase, type AppThunk } from "@/store/thunk-context";
+import {
+  createWrite,
+  updateSettings,
+  type WriteThunk,
+} from "@/store/write-path";
+
+export type LoadFailure = {
+  ok: false;
+  reason: "newer-schema" | "locked" | "unreadable";
+  detail: string;
+};
+export type LoadResult = { ok: true } | LoadFailure;
+
+function toLoadFailure(error: unknown): LoadFailure {
+  const detail = error instanceof Error ? error.message : String(error);
+  if (error instanceof NewerSchemaError)
+    return { ok: false, reason: "newer-schema", detail };
+  // A browser lets only one tab hold the database file.
+  return {
+    ok: false,
+    reason: detail.includes("NoModificationAllowedError")
+      ? "locked"
+      : "unreadable",
+    detail,
+  };
+}
+
+/** Opens the database and fills the store. A failure leaves the database file as it was. */
+export function loadJournal(): AppThunk<Promise<LoadResult>> {
+  return async (dispatch, _getState, context) => {
+    if (context.database) return { ok: true };
+    let database: Database | undefined;
+    try {
+      database = createDatabase(await context.openDatabase());
+      await prepareDatabase(database);
+      dispatch(journalLoaded(await readJournal(database)));
+    } catch (error) {
+      await Promise.allSettled([database?.destroy()]);
+      return toLoadFailure(error);
+    }
+    context.database = database;
+    dispatch(evaluateEntitlement());
+    // Exported files outlive their share sheet, which may close before the receiver reads them.
+    void Promise.allSettled([context.fileSharing.deleteFiles()]);
+    return { ok: true };
+  };
+}
+
+/** Keeps the age confirmation and the subscription status. */
+export function deleteAllData(): WriteThunk {
+  return createWrite(async (context) => {
+    await deleteJournal(context.transaction);
+    const { recentSearches, lastCategory } = INITIAL_SETTINGS;
+    return allDataDeleted({
+      settings: await updateSettings(context, { recentSearches, lastCategory }),
+    });
+  });
+}
+
+/** Follows deleteAllData: erases the exported files and the deleted rows' bytes, which no transaction can. */
+export function eraseResidualData(): WriteThunk {
+  return async (_dispatch, _getState, context) => {
+    const results = await Promise.allSettled([
+      context.fileSharing.deleteFiles(),
+      compactDatabase(getDatabase(context)),
+    ]);
+    if (results.every(({ status }) => status === "fulfilled"))
+      return { ok: true };
+    return {
+      ok: false,
+      reason: "storage",
+      message:
+        "Your journal was deleted, but some leftover files couldn’t be erased. Free some space, then try again.",
+    };
+  };
+}
