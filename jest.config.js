@@ -1,3 +1,8 @@
+const { transform } = require("jest-expo/jest-preset");
+
+const SOURCE_PATTERN = "\\.[jt]sx?$";
+const [transformer, babelOptions] = transform[SOURCE_PATTERN];
+
 const transformedPackages = [
   "react-native",
   "@react-native",
@@ -24,6 +29,16 @@ module.exports = {
     // Metro bundles this source file; the CommonJS build lacks its worklet markers.
     "^react-native-gesture-handler/ReanimatedSwipeable$":
       "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
+  transform: {
+    // Metro passes this caller flag for experiments.reactCompiler.
+    [SOURCE_PATTERN]: [
+      transformer,
+      {
+        ...babelOptions,
+        caller: { ...babelOptions.caller, supportsReactCompiler: true },
+      },
+    ],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${transformedPackages.join("|")})`,

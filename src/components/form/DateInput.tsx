@@ -28,8 +28,9 @@ type DateInputProps = {
 };
 
 export function DateInput({ label, value, onChange, onClear }: DateInputProps) {
-  const currentTime = useServices().getCurrentTime();
+  const { getCurrentTime } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const currentTime = getCurrentTime();
   const recentDates = listRecentDates(currentTime);
   const isOtherDate =
     value !== null &&

@@ -22,7 +22,8 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
 
 /** Gives Paper and the status bar the theme of the system's color scheme. */
 export function AppThemeProvider({ children }: PropsWithChildren) {
-  const theme = THEMES[useColorScheme() === "dark" ? "dark" : "light"];
+  const colorScheme = useColorScheme();
+  const theme = THEMES[colorScheme === "dark" ? "dark" : "light"];
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style="auto" />

@@ -20,10 +20,10 @@ export function SearchScreen() {
   const [query, setQuery] = useState("");
   // The field shows each keystroke at once, and the results follow.
   const deferredQuery = useDeferredValue(query);
-  const terms = parseQuery(deferredQuery);
   const entries = useAppSelector(selectFilteredEntries);
   const filters = useAppSelector(selectFilters);
   const runWrite = useWrite();
+  const terms = parseQuery(deferredQuery);
 
   function submitQuery(submittedQuery: string) {
     Keyboard.dismiss();

@@ -16,7 +16,8 @@ export function SearchShortcuts({
   onPick: (query: string) => void;
 }) {
   const recentSearches = useAppSelector(selectRecentSearches);
-  const topTags = findTopTags(useHistoryIndex());
+  const historyIndex = useHistoryIndex();
+  const topTags = findTopTags(historyIndex);
   const sections = [
     { title: "Recent searches", icon: "history", queries: recentSearches },
     { title: "Top tags", icon: "tag-outline", queries: topTags },

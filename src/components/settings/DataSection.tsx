@@ -25,11 +25,11 @@ const EXAMPLE_ACTIONS = {
 };
 
 export function DataSection() {
-  const exampleAction =
-    EXAMPLE_ACTIONS[useAppSelector(selectHasExamples) ? "remove" : "load"];
+  const hasExamples = useAppSelector(selectHasExamples);
   const runWrite = useWrite();
   const showSnackbar = useSnackbar();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const exampleAction = EXAMPLE_ACTIONS[hasExamples ? "remove" : "load"];
 
   async function runExampleAction() {
     if (await runWrite(exampleAction.createWrite()))

@@ -20,7 +20,8 @@ export function ValueSuggestions({
   onPick,
 }: ValueSuggestionsProps) {
   const query = useFormSelector(form, (values) => values[field]);
-  const suggestions = suggestFieldValues(useHistoryIndex(), field, query);
+  const historyIndex = useHistoryIndex();
+  const suggestions = suggestFieldValues(historyIndex, field, query);
   if (suggestions.length === 0) return null;
 
   function pickValue(value: string) {
