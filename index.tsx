@@ -1,9 +1,10 @@
 import { registerRootComponent } from "expo";
 import { PalatebookApp } from "@/PalatebookApp";
 import { createDeviceServices } from "@/services/device-services";
+import { createAppRuntime } from "@/store/app-runtime";
 
-const services = createDeviceServices();
+const runtime = createAppRuntime(createDeviceServices());
 
 registerRootComponent(function ReleaseRoot() {
-  return <PalatebookApp services={services} />;
+  return <PalatebookApp runtime={runtime} />;
 });

@@ -6,7 +6,7 @@ import { createBillingService } from "@/services/billing/create-billing-service"
 import { getDeviceBillingDependencies } from "@/services/billing/device-billing";
 import { createDeviceServices } from "@/services/device-services";
 import { createFakeStore } from "./billing.fake";
-import { createBrowserFileSharing } from "./browser-file-sharing";
+import { createBrowserServices } from "./browser/browser-services";
 import { generateEntries } from "./generate-entries";
 import type { LaunchOptions } from "./launch-options";
 import { seedDatabase } from "./seed-database";
@@ -24,6 +24,10 @@ export function createDevEnvironment({
   proActive,
 }: LaunchOptions) {
   const deviceServices = createDeviceServices();
+  const platformServices =
+    Platform.OS === "web"
+      ? createBrowserServices(deviceServices)
+      : deviceServices;
   const billingDependencies = getDeviceBillingDependencies();
 
   const fakeStore = createFakeStore(
@@ -42,18 +46,15 @@ export function createDevEnvironment({
     new Date(Date.now() + clockOffsetDays * millisecondsInDay);
 
   const services: AppServices = {
-    ...deviceServices,
+    ...platformServices,
     getCurrentTime,
     billing: createBillingService({
       ...billingDependencies,
       nativeModule: fakeStore.nativeModule,
     }),
-    fileSharing:
-      Platform.OS === "web"
-        ? createBrowserFileSharing()
-        : deviceServices.fileSharing,
+
     async openDatabase() {
-      const connection = await deviceServices.openDatabase();
+      const connection = await platformServices.openDatabase();
       if (entryCount !== undefined) {
         const currentTime = getCurrentTime();
         await seedDatabase(

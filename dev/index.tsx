@@ -4,6 +4,7 @@ import { registerRootComponent } from "expo";
 import { Platform } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { PalatebookApp } from "@/PalatebookApp";
+import { createAppRuntime } from "@/store/app-runtime";
 import { createDevEnvironment } from "./dev-environment";
 import { DevPanel } from "./DevPanel";
 import { parseLaunchOptions } from "./launch-options";
@@ -11,11 +12,13 @@ import { parseLaunchOptions } from "./launch-options";
 const queryString = Platform.OS === "web" ? window.location.search : "";
 const environment = createDevEnvironment(parseLaunchOptions(queryString));
 
+const runtime = createAppRuntime(environment.services);
+
 registerRootComponent(function DevRoot() {
   return (
     <SafeAreaProvider>
       <DevPanel environment={environment} />
-      <PalatebookApp services={environment.services} />
+      <PalatebookApp runtime={runtime} />
     </SafeAreaProvider>
   );
 });

@@ -1,6 +1,6 @@
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import type { AppServices } from "@/services/app-services";
+import type { AppRuntime } from "@/store/app-runtime";
 import { PalatebookProviders } from "./PalatebookProviders";
 
 // LaunchGate hides the splash screen.
@@ -8,9 +8,9 @@ void preventAutoHideAsync();
 
 const routeContext = require.context("./app");
 
-export function PalatebookApp({ services }: { services: AppServices }) {
+export function PalatebookApp({ runtime }: { runtime: AppRuntime }) {
   return (
-    <PalatebookProviders services={services}>
+    <PalatebookProviders runtime={runtime}>
       <ExpoRoot context={routeContext} />
     </PalatebookProviders>
   );

@@ -1,36 +1,31 @@
-import { useState, type PropsWithChildren } from "react";
+import type { PropsWithChildren } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Provider as StoreProvider } from "react-redux";
 import { AppThemeProvider } from "@/components/layout/AppThemeProvider";
 import { LaunchGate } from "@/components/layout/LaunchGate";
-import { IndexerContext } from "@/contexts/history-context";
-import { ServicesContext } from "@/contexts/services-context";
+import { RuntimeContext } from "@/contexts/runtime-context";
 import { SnackbarProvider } from "@/contexts/snackbar-context";
-import type { AppServices } from "@/services/app-services";
-import { createAppStore } from "@/store/create-app-store";
+import type { AppRuntime } from "@/store/app-runtime";
 
 /** The app's contexts sit above PaperProvider, because a dialog receives only the contexts above its portal host. */
 export function PalatebookProviders({
-  services,
+  runtime,
   children,
-}: PropsWithChildren<{ services: AppServices }>) {
-  const [{ store, indexer }] = useState(() => createAppStore(services));
+}: PropsWithChildren<{ runtime: AppRuntime }>) {
   return (
     <GestureHandlerRootView>
       {/* Preloading flashes the iOS keyboard at launch. */}
       <KeyboardProvider preload={false}>
-        <ServicesContext value={services}>
-          <StoreProvider store={store}>
-            <IndexerContext value={indexer}>
-              <SnackbarProvider>
-                <AppThemeProvider>
-                  <LaunchGate>{children}</LaunchGate>
-                </AppThemeProvider>
-              </SnackbarProvider>
-            </IndexerContext>
+        <RuntimeContext value={runtime}>
+          <StoreProvider store={runtime.store}>
+            <SnackbarProvider>
+              <AppThemeProvider>
+                <LaunchGate>{children}</LaunchGate>
+              </AppThemeProvider>
+            </SnackbarProvider>
           </StoreProvider>
-        </ServicesContext>
+        </RuntimeContext>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );

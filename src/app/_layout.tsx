@@ -1,7 +1,7 @@
 import { Stack, ThemeProvider, type ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
 import { FailureScreen } from "@/components/layout/FailureScreen";
-import { useJournalIndexer } from "@/contexts/history-context";
+import { useRuntime, useServices } from "@/contexts/runtime-context";
 import { useEntitlementChecks } from "@/hooks/entitlement/use-entitlement-checks";
 import { useNavigationTheme } from "@/hooks/use-navigation-theme";
 import { useAppSelector } from "@/hooks/use-store";
@@ -14,6 +14,8 @@ const EDITOR_OPTIONS = {
 };
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  const { reportError } = useServices();
+  useEffect(() => reportError(error), [error, reportError]);
   return (
     <FailureScreen
       title="Something went wrong"
@@ -27,7 +29,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   const onboardingStep = useAppSelector(selectOnboardingStep);
   const navigationTheme = useNavigationTheme();
-  const indexer = useJournalIndexer();
+  const { indexer } = useRuntime();
   useEntitlementChecks();
   useEffect(() => void indexer.indexLoadedEntries(), [indexer]);
 

@@ -6,7 +6,7 @@ import {
   type SetStateAction,
 } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
-import { useServices } from "./services-context";
+import { useServices } from "./runtime-context";
 import { useRequiredContext } from "./use-required-context";
 
 type SnackbarMessage = { id: string; text: string; onUndo?: () => void };

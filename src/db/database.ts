@@ -33,6 +33,7 @@ export async function prepareDatabase(database: Database): Promise<void> {
 
   await sql`pragma foreign_keys = on`.execute(database);
   await sql`pragma journal_mode = wal`.execute(database);
+  await sql`pragma secure_delete = on`.execute(database);
   if (executedNames.length === Object.keys(migrations).length) return;
 
   const provider = { getMigrations: async () => migrations };
@@ -43,8 +44,13 @@ export async function prepareDatabase(database: Database): Promise<void> {
   if (error) throw error;
 }
 
-/** Removes deleted rows from the database file and its write-ahead log. */
+/** secure_delete overwrites a deleted row, but the log keeps its earlier pages until this runs. */
+export async function truncateWriteAheadLog(database: Database): Promise<void> {
+  await sql`pragma wal_checkpoint(truncate)`.execute(database);
+}
+
+/** Also erases rows that were deleted without secure_delete. */
 export async function compactDatabase(database: Database): Promise<void> {
   await sql`vacuum`.execute(database);
-  await sql`pragma wal_checkpoint(truncate)`.execute(database);
+  await truncateWriteAheadLog(database);
 }

@@ -9,6 +9,7 @@ import {
   type Driver,
 } from "kysely";
 import type { SqlConnection, SqlValue } from "@/lib/sql-connection";
+import { rethrowSqlError } from "./storage-error";
 
 /** Makes Kysely run migrations in a transaction, so that a failed one rolls back. */
 class TransactionalSqliteAdapter extends SqliteAdapter {
@@ -23,13 +24,13 @@ class TransactionalSqliteAdapter extends SqliteAdapter {
  */
 function createDriver(sqlConnection: SqlConnection): Driver {
   const mutex = new Mutex();
+  let isRollbackPending = false;
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
       return {
-        rows: await sqlConnection.getAllAsync<Row>(
-          sql,
-          parameters as SqlValue[],
-        ),
+        rows: await sqlConnection
+          .getAllAsync<Row>(sql, parameters as SqlValue[])
+          .catch(rethrowSqlError),
       };
     },
     streamQuery() {
@@ -39,13 +40,28 @@ function createDriver(sqlConnection: SqlConnection): Driver {
   async function executeStatement(statement: string) {
     await connection.executeQuery(CompiledQuery.raw(statement));
   }
+  async function beginTransaction() {
+    // The rollback fails harmlessly when SQLite has already ended the transaction.
+    if (isRollbackPending)
+      await Promise.allSettled([executeStatement("rollback")]);
+    await executeStatement("begin");
+    isRollbackPending = false;
+  }
+
+  /** Never rejects, because Kysely would replace the error that caused the rollback. */
+  async function rollbackTransaction() {
+    await executeStatement("rollback").catch(() => {
+      isRollbackPending = true;
+    });
+  }
+
   return {
     init: async () => {},
     acquireConnection: () => mutex.acquire().then(() => connection),
     releaseConnection: async () => mutex.release(),
-    beginTransaction: () => executeStatement("begin"),
+    beginTransaction,
     commitTransaction: () => executeStatement("commit"),
-    rollbackTransaction: () => executeStatement("rollback"),
+    rollbackTransaction,
     destroy: () => sqlConnection.closeAsync(),
   };
 }

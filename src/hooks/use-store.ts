@@ -1,5 +1,5 @@
 import { useDispatch, useSelector, useStore } from "react-redux";
-import type { AppStore } from "@/store/create-app-store";
+import type { AppStore } from "@/store/app-runtime";
 import type { RootState } from "@/store/root-reducer";
 
 export const useAppDispatch = useDispatch.withTypes<AppStore["dispatch"]>();

@@ -11,7 +11,14 @@ export const deviceFileSharing: FileSharingService = {
     const directory = getExportDirectory();
     directory.create({ idempotent: true });
     // Bytes, because Android truncates a string at the first NUL.
-    new File(directory, fileName).write(new TextEncoder().encode(content));
+    const bytes = new TextEncoder().encode(content);
+    const file = new File(directory, fileName);
+    file.write(bytes);
+    // Android reports no error for a short write.
+    if (file.size !== bytes.length)
+      throw new Error(
+        `Wrote ${file.size} of ${bytes.length} bytes to fileName ${fileName}.`,
+      );
   },
 
   async shareFile(fileName) {

@@ -4,12 +4,19 @@ import { createBillingService } from "@/services/billing/create-billing-service"
 import { getDeviceBillingDependencies } from "@/services/billing/device-billing";
 import type { AppServices } from "./app-services";
 import { deviceFileSharing } from "./device-file-sharing";
+import { playDeviceHaptic } from "./haptics";
+import { deviceScreenReader } from "./screen-reader";
 
 export function createDeviceServices(): AppServices {
   return {
-    openDatabase: () => openDatabaseAsync("palatebook.db"),
+    // Android closes a cached connection when an earlier wrapper of it is garbage collected.
+    openDatabase: () =>
+      openDatabaseAsync("palatebook.db", { useNewConnection: true }),
     billing: createBillingService(getDeviceBillingDependencies()),
     fileSharing: deviceFileSharing,
+    screenReader: deviceScreenReader,
+    playHaptic: playDeviceHaptic,
+    reportError: (error) => console.error(error),
     getCurrentTime: () => new Date(),
     createId: randomUUID,
   };

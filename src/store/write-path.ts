@@ -1,5 +1,6 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 import type { z } from "zod";
+import { truncateWriteAheadLog } from "@/db/database";
 import { writeSettings } from "@/db/settings-repository";
 import type { Database } from "@/db/tables";
 import type { Settings } from "@/lib/types";
@@ -9,15 +10,12 @@ import {
 } from "@/store/entitlement/entitlement-slice";
 import type { RootState } from "./root-reducer";
 import { getDatabase, type AppThunk, type ThunkContext } from "./thunk-context";
+import {
+  toWriteFailure,
+  WriteRejectedError,
+  type WriteResult,
+} from "./write-result";
 
-type FailureReason = "invalid" | "pro-required" | "storage";
-
-export type WriteFailure = {
-  ok: false;
-  reason: FailureReason;
-  message: string;
-};
-export type WriteResult = { ok: true } | WriteFailure;
 export type WriteThunk = AppThunk<Promise<WriteResult>>;
 
 export type WriteContext = Pick<ThunkContext, "createId" | "pendingDrafts"> & {
@@ -25,23 +23,6 @@ export type WriteContext = Pick<ThunkContext, "createId" | "pendingDrafts"> & {
   /** Equal to the database, because writes run one at a time. */
   state: RootState;
   currentTime: Date;
-};
-
-/** Aborts a write that breaks a rule. message is shown to the user. */
-export class WriteRejectedError extends Error {
-  readonly reason: FailureReason;
-
-  constructor(reason: FailureReason, message: string) {
-    super(message);
-    this.reason = reason;
-  }
-}
-
-const STORAGE_FAILURE: WriteFailure = {
-  ok: false,
-  reason: "storage",
-  message:
-    "Couldn’t save to this device’s storage. Check that it has free space, then try again.",
 };
 
 /**
@@ -70,13 +51,23 @@ export function createWrite(
             }),
           );
       } catch (error) {
-        return error instanceof WriteRejectedError
-          ? { ok: false, reason: error.reason, message: error.message }
-          : STORAGE_FAILURE;
+        return toWriteFailure(error, context);
       }
       if (action) dispatch(action);
       return { ok: true };
     });
+}
+
+/** Runs deleteWrite, then removes the deleted rows' bytes from the write-ahead log. */
+export function eraseAfterWrite(deleteWrite: WriteThunk): WriteThunk {
+  return async (dispatch, _getState, context) => {
+    const result = await dispatch(deleteWrite);
+    if (result.ok)
+      void truncateWriteAheadLog(getDatabase(context)).catch(
+        context.reportError,
+      );
+    return result;
+  };
 }
 
 export function assertPro(state: RootState): void {

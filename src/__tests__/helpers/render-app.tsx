@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { PalatebookProviders } from "@/PalatebookProviders";
+import { createAppRuntime } from "@/store/app-runtime";
 import { createTestEnvironment } from "./test-environment";
 
 /** Advances the fake timers, and settles the promises and renders that follow. */
@@ -26,18 +27,24 @@ export async function renderApp({
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
-  const { getPathname } = renderRouter("./src/app", {
-    initialUrl,
-    wrapper: ({ children }) => (
-      <PalatebookProviders services={environment.services}>
-        {children}
-      </PalatebookProviders>
-    ),
-  });
-  await advanceTime();
+  const runtime = createAppRuntime(environment.services);
+  let root;
+  async function mountRoot() {
+    root?.unmount();
+    root = renderRouter("./src/app", {
+      initialUrl,
+      wrapper: ({ children }) => (
+        <PalatebookProviders runtime={runtime}>{children}</PalatebookProviders>
+      ),
+    });
+    await advanceTime();
+  }
+  await mountRoot();
+
   return {
     ...environment,
-    getPathname,
+    mountRoot,
+    getPathname: () => root.getPathname(),
     readTables: environment.database.readAllTables,
     async changeAppState(status) {
       act(() => appStateListeners.forEach((listener) => listener(status)));

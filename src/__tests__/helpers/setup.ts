@@ -3,7 +3,6 @@ import { configureGlobal } from "fast-check";
 configureGlobal({ seed: 20270107 });
 
 // Only device APIs are mocked.
-jest.mock("expo-haptics");
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );

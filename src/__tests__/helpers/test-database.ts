@@ -1,11 +1,16 @@
 import initSqlJs from "sql.js";
+import { createDeferred } from "./factories";
 
+const MAX_LOGGED_STATEMENT_COUNT = 200;
 const sqlJsPromise = initSqlJs();
 
 /** Real SQLite in memory, with foreign keys off at open as on a device, and with fault injection. */
 export async function createTestDatabase(fileBytes?) {
   const sqlite = new (await sqlJsPromise).Database(fileBytes);
   let statementsUntilFailure = -1;
+  let failingPattern = null;
+  let statementGate = null;
+  const executedStatements = [];
 
   function queryRows(source, parameters = []) {
     const statement = sqlite.prepare(source, parameters);
@@ -30,7 +35,13 @@ export async function createTestDatabase(fileBytes?) {
         throw new TypeError(
           `Parameter ${invalidParameter} is not a string, finite number or null.`,
         );
-      if (source !== "rollback" && statementsUntilFailure-- === 0)
+      if (statementGate) await statementGate;
+      if (executedStatements.push(source) > MAX_LOGGED_STATEMENT_COUNT)
+        executedStatements.shift();
+      if (
+        failingPattern?.test(source) ||
+        (source !== "rollback" && statementsUntilFailure-- === 0)
+      )
         throw new Error(`Injected failure in: ${source}`);
       return queryRows(source, parameters);
     },
@@ -48,6 +59,17 @@ export async function createTestDatabase(fileBytes?) {
     failStatement(statementIndex) {
       statementsUntilFailure = statementIndex;
     },
+    /** Makes every statement that matches pattern fail, until it is called with null. */
+    failMatchingStatements(pattern) {
+      failingPattern = pattern;
+    },
+    /** Delays every statement until the returned function is called. */
+    blockStatements() {
+      const { promise, resolve } = createDeferred();
+      statementGate = promise;
+      return resolve;
+    },
+    executedStatements,
     readAllTables() {
       const tables = queryRows(
         "select name from sqlite_master where type = 'table'",

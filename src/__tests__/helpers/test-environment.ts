@@ -1,6 +1,7 @@
 import { createBillingService } from "@/services/billing/create-billing-service";
 import { STORE_CATALOGS } from "@/services/billing/store-catalog";
-import { createAppStore } from "@/store/create-app-store";
+import { deviceScreenReader } from "@/services/screen-reader";
+import { createAppRuntime } from "@/store/app-runtime";
 import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";
 import { loadJournal } from "@/store/journal/journal-thunks";
 import { createFakeStore } from "../../../dev/billing.fake";
@@ -26,6 +27,8 @@ export async function createTestEnvironment({
     files: new Map(),
     sharedFileNames: [],
     openedUrls: [],
+    hapticNames: [],
+    reportedErrors: [],
   };
   const services = {
     openDatabase: database.openConnection,
@@ -41,6 +44,9 @@ export async function createTestEnvironment({
       shareFile: async (fileName) => void device.sharedFileNames.push(fileName),
       deleteFiles: async () => device.files.clear(),
     },
+    screenReader: deviceScreenReader,
+    playHaptic: (name) => void device.hapticNames.push(name),
+    reportError: (error) => void device.reportedErrors.push(error),
     getCurrentTime: () => new Date(device.timeMs),
     createId,
   };
@@ -56,9 +62,9 @@ export async function createTestEnvironment({
 
 /** A new store on the environment's database, as after a restart. */
 export async function launchStore(environment) {
-  const { store, indexer } = createAppStore(environment.services);
+  const { store, ...runtime } = createAppRuntime(environment.services);
   const loadResult = await store.dispatch(loadJournal());
-  return { ...environment, ...store, indexer, loadResult };
+  return { ...environment, ...store, ...runtime, loadResult };
 }
 
 export async function createTestStore(options?) {

@@ -1,6 +1,5 @@
 import Slider from "@react-native-community/slider";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { notificationAsync, selectionAsync } from "expo-haptics";
 import {
   adjustScore,
   advanceTime,
@@ -202,8 +201,7 @@ describe("phone handling", () => {
   it("plays a haptic on score, save and delete", async () => {
     await adjustScore("Nose", "decrement");
     await pressButtons("Save", "Delete", "Delete");
-    expect(selectionAsync).toHaveBeenCalledTimes(1);
-    expect(notificationAsync.mock.calls).toEqual([["success"], ["warning"]]);
+    expect(app.device.hapticNames).toEqual(["score", "save", "delete"]);
     expect(app.readTables().entries).toEqual([]);
   });
 

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { pressButtons, renderApp } from "../helpers/render-app";
+import { fillFields, pressButtons, renderApp } from "../helpers/render-app";
 import { createTestEnvironment } from "../helpers/test-environment";
 
 const PAGE_SIZE = 4_096;
@@ -56,4 +56,18 @@ it("opens the journal on Retry after a transient failure", async () => {
   });
   await pressButtons("Retry");
   expect(screen.getByText("2 of 25 entries")).toBeOnTheScreen();
+});
+
+it("opens the database once when Android remounts the root", async () => {
+  const app = await renderApp({
+    configureEnvironment: ({ services }) =>
+      jest.spyOn(services, "openDatabase"),
+  });
+  await app.mountRoot();
+  await pressButtons("Add tasting");
+  await fillFields({ "Drink name": "Barolo" });
+  await pressButtons("Save");
+
+  expect(app.services.openDatabase).toHaveBeenCalledTimes(1);
+  expect(app.readTables().entries).toMatchObject([{ name: "Barolo" }]);
 });

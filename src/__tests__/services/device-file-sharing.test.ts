@@ -19,4 +19,17 @@ describe("deviceFileSharing", () => {
     await deviceFileSharing.deleteFiles();
     expect(file.exists).toBe(false);
   });
+
+  it("rejects when the disk accepts only part of a file", async () => {
+    const { write } = File.prototype;
+    jest
+      .spyOn(File.prototype, "write")
+      .mockImplementationOnce(function (bytes) {
+        write.call(this, bytes.slice(0, 2));
+      });
+
+    await expect(
+      deviceFileSharing.writeFile("a.csv", "Barolo"),
+    ).rejects.toThrow("Wrote 2 of 6 bytes");
+  });
 });

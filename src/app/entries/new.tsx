@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { EntryEditorScreen } from "@/components/entry/editor/EntryEditorScreen";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import type { PrefillSource } from "@/store/entries/editor-session";
 
 export default function NewEntryRoute() {

@@ -3,7 +3,7 @@ import { EditorLayout } from "@/components/form/EditorLayout";
 import { FormScrollView } from "@/components/form/FormScrollView";
 import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
 import { FreeTierBanner } from "@/components/paywall/FreeTierBanner";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useEditorForm } from "@/hooks/form/use-editor-form";
 import { navigateBack } from "@/hooks/navigate-back";
 import {

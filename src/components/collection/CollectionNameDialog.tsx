@@ -1,5 +1,5 @@
 import { TextPromptDialog } from "@/components/layout/TextPromptDialog";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useAppDispatch } from "@/hooks/use-store";
 import type { Collection } from "@/lib/types";
 import { saveCollection } from "@/store/collections/collection-thunks";

@@ -8,7 +8,7 @@ import { DialogButtons } from "@/components/layout/DialogButtons";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppChip } from "@/components/ui/AppChip";
 import { MutedText } from "@/components/ui/MutedText";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import {
   formatCalendarDate,
   listRecentDates,

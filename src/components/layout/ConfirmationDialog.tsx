@@ -1,7 +1,7 @@
 import { ScrollView } from "react-native";
 import { AppButton } from "@/components/ui/AppButton";
 import { MutedText } from "@/components/ui/MutedText";
-import { playHaptic } from "@/services/haptics";
+import { useServices } from "@/contexts/runtime-context";
 import { AppDialog } from "./AppDialog";
 import { DialogButtons } from "./DialogButtons";
 
@@ -27,6 +27,8 @@ export function ConfirmationDialog({
   onConfirm,
   onClose,
 }: ConfirmationDialogProps) {
+  const { playHaptic } = useServices();
+
   function chooseAction(action: () => void) {
     action();
     onClose();

@@ -1,6 +1,5 @@
 import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { reloadAppAsync } from "expo";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type PropsWithChildren } from "react";
@@ -21,7 +20,6 @@ const FONTS = {
 const FAILURE_MESSAGES: Record<LoadFailure["reason"], string> = {
   "newer-schema":
     "It was saved by a newer version of Palatebook. Update the app to open it. Nothing has been changed.",
-  locked: "It is open in another tab. Close that tab, then try again.",
   unreadable:
     "Its file is damaged or can’t be read right now. Nothing has been changed or deleted.",
 };
@@ -48,10 +46,7 @@ export function LaunchGate({ children }: PropsWithChildren) {
       title="Couldn’t open your journal"
       message={FAILURE_MESSAGES[result.reason]}
       detail={result.detail}
-      // expo-sqlite's web worker does not recover from a locked file.
-      onRetry={() =>
-        result.reason === "locked" ? reloadAppAsync() : setResult(null)
-      }
+      onRetry={() => setResult(null)}
     />
   );
 }

@@ -2,13 +2,13 @@ import { clsx } from "clsx";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { AppIconButton } from "@/components/ui/AppIconButton";
+import { useServices } from "@/contexts/runtime-context";
 import {
   describeScore,
   formatScore,
   stepScore,
   type Score,
 } from "@/lib/scores";
-import { playHaptic } from "@/services/haptics";
 import { SPACING } from "@/styles/tokens";
 import { ScoreTrack } from "./ScoreTrack";
 
@@ -28,6 +28,7 @@ export function ScoreSlider({
   score,
   onChange,
 }: ScoreSliderProps) {
+  const { playHaptic } = useServices();
   const accessibleName = clsx(label, subjectName && `of ${subjectName}`);
 
   function changeScore(nextScore: Score) {

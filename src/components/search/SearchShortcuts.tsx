@@ -3,7 +3,7 @@ import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { AppChip } from "@/components/ui/AppChip";
 import { EmptyListView } from "@/components/ui/EmptyListView";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { useHistoryIndex } from "@/contexts/history-context";
+import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import { useAppSelector } from "@/hooks/use-store";
 import { findTopTags } from "@/lib/history/suggestions";
 import { selectRecentSearches } from "@/store/settings/settings-slice";

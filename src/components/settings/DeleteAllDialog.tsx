@@ -1,7 +1,7 @@
 import { TextPromptDialog } from "@/components/layout/TextPromptDialog";
+import { useServices } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
 import { useAppDispatch } from "@/hooks/use-store";
-import { playHaptic } from "@/services/haptics";
 import {
   deleteAllData,
   eraseResidualData,
@@ -11,6 +11,7 @@ const CONFIRMATION_WORD = "DELETE";
 
 export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
+  const { playHaptic } = useServices();
   const showSnackbar = useSnackbar();
 
   async function submitDeletion() {

@@ -1,7 +1,7 @@
 import { BILLING_MESSAGES } from "@/components/paywall/billing-messages";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useAppStateChange } from "@/hooks/use-app-state-change";
 import { useAppDispatch } from "@/hooks/use-store";
 import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";

@@ -1,6 +1,6 @@
 import { useIsFocused } from "expo-router";
 import { useEffect, useRef, useState } from "react";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { navigateBack } from "@/hooks/navigate-back";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";

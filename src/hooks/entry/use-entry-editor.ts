@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
 import { useDraftAutosave } from "@/hooks/draft/use-draft-autosave";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";

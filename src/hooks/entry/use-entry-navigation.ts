@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import type { Entry } from "@/lib/types";
 import { selectCanAddEntry } from "@/store/entitlement/entitlement-slice";

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
@@ -13,7 +13,7 @@ type ExportState =
 
 export function useExport() {
   const dispatch = useAppDispatch();
-  const { fileSharing } = useServices();
+  const { fileSharing, reportError } = useServices();
   const requireAccess = useProGate();
   const showSnackbar = useSnackbar();
   const { runTask } = useExclusiveTask();
@@ -22,11 +22,10 @@ export function useExport() {
 
   async function shareFile({ fileName }: ExportedFile) {
     setIsSharing(true);
-    await fileSharing
-      .shareFile(fileName)
-      .catch(() =>
-        showSnackbar("Couldn’t open the share sheet. Try Share again."),
-      );
+    await fileSharing.shareFile(fileName).catch((error) => {
+      reportError(error);
+      showSnackbar("Couldn’t open the share sheet. Try Share again.");
+    });
     setIsSharing(false);
   }
 

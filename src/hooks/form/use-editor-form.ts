@@ -1,11 +1,10 @@
 import type { StandardSchemaV1 } from "@tanstack/react-form";
 import isEqual from "fast-deep-equal";
 import { useState } from "react";
+import { useServices } from "@/contexts/runtime-context";
 import { useScrollAnchors } from "@/contexts/scroll-anchors-context";
-import { useServices } from "@/contexts/services-context";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { useWrite } from "@/hooks/use-write";
-import { playHaptic } from "@/services/haptics";
 import type { WriteThunk } from "@/store/write-path";
 import { useLeaveGuard } from "./use-leave-guard";
 import {
@@ -29,7 +28,7 @@ export function useEditorForm<Values>({
   createSchema,
   createSaveWrite,
 }: EditorFormOptions<Values>) {
-  const { getCurrentTime } = useServices();
+  const { getCurrentTime, playHaptic } = useServices();
   const [schema] = useState(() => createSchema(getCurrentTime()));
   const form = useValidatedForm(initialValues, schema);
   const anchors = useScrollAnchors();

@@ -7,6 +7,7 @@ import {
 import { bottleDeleted } from "@/store/events";
 import {
   createProWrite,
+  eraseAfterWrite,
   parseInput,
   requireRecord,
   type WriteThunk,
@@ -50,8 +51,10 @@ export function changeBottleQuantity(
 }
 
 export function deleteBottle(bottleId: string): WriteThunk {
-  return createProWrite(async ({ transaction }) => {
-    await repository.deleteBottle(transaction, bottleId);
-    return bottleDeleted(bottleId);
-  });
+  return eraseAfterWrite(
+    createProWrite(async ({ transaction }) => {
+      await repository.deleteBottle(transaction, bottleId);
+      return bottleDeleted(bottleId);
+    }),
+  );
 }

@@ -6,10 +6,10 @@ import {
   createProWrite,
   parseInput,
   requireRecord,
-  WriteRejectedError,
   type WriteContext,
   type WriteThunk,
 } from "@/store/write-path";
+import { WriteRejectedError } from "@/store/write-result";
 import {
   collectionDeleted,
   collectionSaved,

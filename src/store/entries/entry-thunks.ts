@@ -17,12 +17,13 @@ import { entryDeleted, entrySaved } from "@/store/events";
 import {
   assertPro,
   createWrite,
+  eraseAfterWrite,
   parseInput,
   updateSettings,
-  WriteRejectedError,
   type WriteContext,
   type WriteThunk,
 } from "@/store/write-path";
+import { WriteRejectedError } from "@/store/write-result";
 import { selectEntryById } from "./entries-slice";
 
 async function assertBelowEntryLimit({ transaction, state }: WriteContext) {
@@ -81,9 +82,11 @@ export function saveEntry(
 }
 
 export function deleteEntry(entryId: string): WriteThunk {
-  return createWrite(async ({ transaction }) => {
-    await deleteDraft(transaction, entryId);
-    await deleteEntries(transaction, [entryId]);
-    return entryDeleted(entryId);
-  });
+  return eraseAfterWrite(
+    createWrite(async ({ transaction }) => {
+      await deleteDraft(transaction, entryId);
+      await deleteEntries(transaction, [entryId]);
+      return entryDeleted(entryId);
+    }),
+  );
 }

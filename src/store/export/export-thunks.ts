@@ -1,3 +1,4 @@
+import { throwStorageError } from "@/db/storage-error";
 import { createExportTables } from "@/lib/csv/export-tables";
 import { toCalendarDate } from "@/lib/dates";
 import { selectBottles } from "@/store/bottles/bottles-slice";
@@ -5,7 +6,7 @@ import { selectCollections } from "@/store/collections/collections-slice";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
 import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
 import type { AppThunk } from "@/store/thunk-context";
-import type { WriteFailure } from "@/store/write-path";
+import { toWriteFailure, type WriteFailure } from "@/store/write-result";
 
 export type ExportedFile = {
   title: string;
@@ -19,7 +20,8 @@ type ExportResult = { ok: true; files: ExportedFile[] } | WriteFailure;
 export function exportJournal(
   onProgress: (fraction: number) => void,
 ): AppThunk<Promise<ExportResult>> {
-  return async (dispatch, getState, { fileSharing, getCurrentTime }) => {
+  return async (dispatch, getState, context) => {
+    const { fileSharing, getCurrentTime } = context;
     dispatch(evaluateEntitlement());
     const state = getState();
     if (!selectIsPro(state))
@@ -44,22 +46,23 @@ export function exportJournal(
     );
     let encodedRowCount = 0;
     try {
-      await fileSharing.deleteFiles();
+      await fileSharing.deleteFiles().catch(throwStorageError);
       for (const table of tables) {
         const content = await table.encodeContent((batchRowCount) => {
           encodedRowCount += batchRowCount;
           onProgress(encodedRowCount / totalRowCount);
         });
-        await fileSharing.writeFile(table.fileName, content);
+        await fileSharing
+          .writeFile(table.fileName, content)
+          .catch(throwStorageError);
       }
-    } catch {
-      await Promise.allSettled([fileSharing.deleteFiles()]);
-      return {
-        ok: false,
-        reason: "storage",
-        message:
-          "Couldn’t write the export files. Check that this device has free space, then try again.",
-      };
+    } catch (error) {
+      await fileSharing.deleteFiles().catch(context.reportError);
+      return toWriteFailure(
+        error,
+        context,
+        "Couldn’t write the export files. Check that this device has free space, then try again.",
+      );
     }
     return {
       ok: true,

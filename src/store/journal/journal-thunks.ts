@@ -6,6 +6,7 @@ import {
 } from "@/db/database";
 import { deleteJournal, readJournal } from "@/db/journal-repository";
 import type { Database } from "@/db/tables";
+import { getErrorMessage } from "@/lib/errors";
 import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
 import { allDataDeleted, journalLoaded } from "@/store/events";
 import { INITIAL_SETTINGS } from "@/store/settings/settings-slice";
@@ -18,44 +19,37 @@ import {
 
 export type LoadFailure = {
   ok: false;
-  reason: "newer-schema" | "locked" | "unreadable";
+  reason: "newer-schema" | "unreadable";
   detail: string;
 };
 export type LoadResult = { ok: true } | LoadFailure;
 
-function toLoadFailure(error: unknown): LoadFailure {
-  const detail = error instanceof Error ? error.message : String(error);
-  if (error instanceof NewerSchemaError)
-    return { ok: false, reason: "newer-schema", detail };
-  // A browser lets only one tab hold the database file.
-  return {
-    ok: false,
-    reason: detail.includes("NoModificationAllowedError")
-      ? "locked"
-      : "unreadable",
-    detail,
-  };
-}
-
-/** Opens the database and fills the store. A failure leaves the database file as it was. */
+/** Opens the database once and fills the store. A failure leaves the database file as it was. */
 export function loadJournal(): AppThunk<Promise<LoadResult>> {
-  return async (dispatch, _getState, context) => {
-    if (context.database) return { ok: true };
-    let database: Database | undefined;
-    try {
-      database = createDatabase(await context.openDatabase());
-      await prepareDatabase(database);
-      dispatch(journalLoaded(await readJournal(database)));
-    } catch (error) {
-      await Promise.allSettled([database?.destroy()]);
-      return toLoadFailure(error);
-    }
-    context.database = database;
-    dispatch(evaluateEntitlement());
-    // Exported files outlive their share sheet, which may close before the receiver reads them.
-    void Promise.allSettled([context.fileSharing.deleteFiles()]);
-    return { ok: true };
-  };
+  return (dispatch, _getState, context) =>
+    context.writeMutex.runExclusive(async () => {
+      if (context.database) return { ok: true };
+      let database: Database | undefined;
+      try {
+        database = createDatabase(await context.openDatabase());
+        await prepareDatabase(database);
+        dispatch(journalLoaded(await readJournal(database)));
+      } catch (error) {
+        await Promise.allSettled([database?.destroy()]);
+        context.reportError(error);
+        return {
+          ok: false,
+          reason:
+            error instanceof NewerSchemaError ? "newer-schema" : "unreadable",
+          detail: getErrorMessage(error),
+        };
+      }
+      context.database = database;
+      dispatch(evaluateEntitlement());
+      // Exported files outlive their share sheet, which may close before the receiver reads them.
+      context.fileSharing.deleteFiles().catch(context.reportError);
+      return { ok: true };
+    });
 }
 
 /** Keeps the age confirmation and the subscription status. */
@@ -76,8 +70,9 @@ export function eraseResidualData(): WriteThunk {
       context.fileSharing.deleteFiles(),
       compactDatabase(getDatabase(context)),
     ]);
-    if (results.every(({ status }) => status === "fulfilled"))
-      return { ok: true };
+    const failures = results.filter((result) => result.status === "rejected");
+    if (failures.length === 0) return { ok: true };
+    for (const { reason } of failures) context.reportError(reason);
     return {
       ok: false,
       reason: "storage",

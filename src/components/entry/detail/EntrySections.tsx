@@ -8,7 +8,7 @@ import { ScoreBars } from "@/components/score/ScoreBars";
 import { NotesCard } from "@/components/ui/NotesCard";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { SummaryCard } from "@/components/ui/SummaryCard";
-import { useHistoryIndex } from "@/contexts/history-context";
+import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import { useAppSelector } from "@/hooks/use-store";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { formatCalendarDate } from "@/lib/dates";

@@ -1,9 +1,9 @@
 import { Pressable, View } from "react-native";
 import { Icon, Text } from "react-native-paper";
 import { MutedText } from "@/components/ui/MutedText";
-import { useHistoryIndex } from "@/contexts/history-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
+import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { suggestDrinks } from "@/lib/history/suggestions";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { ScrollAnchor } from "@/components/form/ScrollAnchor";
 import { AppButton } from "@/components/ui/AppButton";
 import { FieldError } from "@/components/ui/FieldError";
-import { useServices } from "@/contexts/services-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import {
@@ -14,11 +14,10 @@ import {
   FLIGHT_LIMIT_MESSAGE,
   MAX_FLIGHT_ITEM_COUNT,
 } from "@/lib/schemas/entry";
-import { playHaptic } from "@/services/haptics";
 import { FlightItemCard } from "./FlightItemCard";
 
 export function FlightFields({ form }: { form: EntryForm }) {
-  const { createId } = useServices();
+  const { createId, playHaptic } = useServices();
   const showSnackbar = useSnackbar();
   const itemIds = useFormSelector(form, ({ flightItems }) =>
     flightItems.map(({ id }) => id),

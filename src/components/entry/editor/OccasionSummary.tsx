@@ -1,8 +1,8 @@
 import { Pressable, StyleSheet } from "react-native";
 import { Icon } from "react-native-paper";
 import { MutedText } from "@/components/ui/MutedText";
+import { useServices } from "@/contexts/runtime-context";
 import { useParentScrollAnchors } from "@/contexts/scroll-anchors-context";
-import { useServices } from "@/contexts/services-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";

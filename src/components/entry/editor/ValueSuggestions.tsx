@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { AppChip } from "@/components/ui/AppChip";
-import { useHistoryIndex } from "@/contexts/history-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
+import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import type { LineField } from "@/lib/history/history-index";
 import { suggestFieldValues } from "@/lib/history/suggestions";
 import { layout } from "@/styles/layout";

@@ -1,8 +1,8 @@
 import { ChipInput } from "@/components/form/ChipInput";
 import { ScrollAnchor } from "@/components/form/ScrollAnchor";
-import { useHistoryIndex } from "@/contexts/history-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
+import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import {
   findDrinkTastings,
   rankWordCandidates,

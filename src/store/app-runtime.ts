@@ -5,7 +5,11 @@ import { createJournalIndexer } from "@/store/history/journal-indexer";
 import { rootReducer } from "./root-reducer";
 import { createThunkContext } from "./thunk-context";
 
-export function createAppStore(services: AppServices) {
+/**
+ * The objects that live as long as the process. An entry point creates them outside
+ * React, because Android remounts the root when the font size or language changes.
+ */
+export function createAppRuntime(services: AppServices) {
   const context = createThunkContext(services);
   const indexer = createJournalIndexer(context);
   const store = configureStore({
@@ -19,7 +23,8 @@ export function createAppStore(services: AppServices) {
         serializableCheck: false,
       }).concat(createPendingDraftsMiddleware(context), indexer.middleware),
   });
-  return { store, indexer };
+  return { services, store, indexer };
 }
 
-export type AppStore = ReturnType<typeof createAppStore>["store"];
+export type AppRuntime = ReturnType<typeof createAppRuntime>;
+export type AppStore = AppRuntime["store"];

@@ -1,0 +1,40 @@
+import { getErrorMessage } from "@/lib/errors";
+import type { AppServices } from "@/services/app-services";
+import { createBrowserFileSharing } from "./browser-file-sharing";
+
+/** A browser lets only one tab hold the database file. */
+function createDatabaseOpener({
+  openDatabase,
+}: AppServices): AppServices["openDatabase"] {
+  let wasLocked = false;
+  return () => {
+    // expo-sqlite's web worker does not recover from a locked file.
+    if (wasLocked) window.location.reload();
+    return openDatabase().catch((error) => {
+      wasLocked ||= getErrorMessage(error).includes(
+        "NoModificationAllowedError",
+      );
+      throw wasLocked
+        ? new Error(
+            "It is open in another tab. Close that tab, then try again.",
+          )
+        : error;
+    });
+  };
+}
+
+/** Replaces the device services that a browser lacks. */
+export function createBrowserServices(
+  deviceServices: AppServices,
+): AppServices {
+  return {
+    ...deviceServices,
+    openDatabase: createDatabaseOpener(deviceServices),
+    fileSharing: createBrowserFileSharing(),
+    screenReader: {
+      // A browser announces each message itself, from its alert role.
+      announceMessage() {},
+      focusView: (view) => view.focus(),
+    },
+  };
+}
