@@ -58,6 +58,17 @@ const iteratorHelperCall =
   "[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]" +
   ":not([callee.object.callee.object.name='Object'])";
 
+const unfilteredControls = {
+  "react-native": ["Button", "Pressable", "TouchableOpacity"],
+  "react-native-paper": [
+    "Button",
+    "Chip",
+    "FAB",
+    "IconButton",
+    "TouchableRipple",
+  ],
+};
+
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "ios", "android", "test-results"]),
   expoConfig,
@@ -87,6 +98,20 @@ module.exports = defineConfig([
         "error",
         { selector: iteratorHelperCall, message },
         { selector: "Literal[regex.flags=/v/]", message },
+      ],
+    },
+  },
+  {
+    files: ["src/{app,components}/**"],
+    ignores: ["src/components/ui/AppPressable.tsx"],
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        ...Object.entries(unfilteredControls).map(([name, importNames]) => ({
+          name,
+          importNames,
+          message: "Use AppPressable, which drops repeated taps.",
+        })),
       ],
     },
   },

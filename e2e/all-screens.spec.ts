@@ -1,4 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
+import { AppDriver } from "./helpers/app-driver";
 import { expect, test } from "./helpers/fixtures";
 import {
   traverseOnboarding,
@@ -83,4 +84,34 @@ test("no screen sends a request to another origin", async ({
   }
   await traverseOnboarding(app, expectOwnOrigin);
   await traverseScreens(app, expectOwnOrigin);
+});
+
+test("doubling every tap reaches the same screens with the same content", async ({
+  app,
+  browser,
+  baseURL,
+}) => {
+  test.slow();
+  async function recordScreens(driver) {
+    const snapshots = {};
+    async function recordScreen(screenName) {
+      await driver.page.waitForTimeout(ANIMATION_DURATION_MS);
+      snapshots[screenName] = (await driver.page.locator("body").ariaSnapshot())
+        // "−1 opened" counts both taps, and a snackbar's presence depends on timing.
+        .replace(/\b[45] bottles/g, "")
+        .replace(/^.*(alert:|"Undo").*\n?/gm, "")
+        .trim();
+    }
+    await traverseOnboarding(driver, recordScreen);
+    await traverseScreens(driver, recordScreen);
+    return snapshots;
+  }
+  const referencePage = await browser.newPage({ baseURL });
+  app.doublesEveryTap = true;
+
+  const [snapshots, expectedSnapshots] = await Promise.all(
+    [app, new AppDriver(referencePage)].map(recordScreens),
+  );
+
+  expect(snapshots).toEqual(expectedSnapshots);
 });

@@ -3,7 +3,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { Provider as StoreProvider } from "react-redux";
 import { AppThemeProvider } from "@/components/layout/AppThemeProvider";
+import { DialogHost } from "@/components/layout/DialogHost";
 import { LaunchGate } from "@/components/layout/LaunchGate";
+import { TouchRecorder } from "@/components/layout/TouchRecorder";
 import { RuntimeContext } from "@/contexts/runtime-context";
 import { SnackbarProvider } from "@/contexts/snackbar-context";
 import type { AppRuntime } from "@/store/app-runtime";
@@ -20,9 +22,13 @@ export function PalatebookProviders({
         <RuntimeContext value={runtime}>
           <StoreProvider store={runtime.store}>
             <SnackbarProvider>
-              <AppThemeProvider>
-                <LaunchGate>{children}</LaunchGate>
-              </AppThemeProvider>
+              <TouchRecorder>
+                <AppThemeProvider>
+                  <DialogHost>
+                    <LaunchGate>{children}</LaunchGate>
+                  </DialogHost>
+                </AppThemeProvider>
+              </TouchRecorder>
             </SnackbarProvider>
           </StoreProvider>
         </RuntimeContext>

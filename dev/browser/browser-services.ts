@@ -23,6 +23,14 @@ function createDatabaseOpener({
   };
 }
 
+/** A browser has one focus for the screen reader and the keyboard, so a focused field keeps it. */
+function focusElement(element: HTMLElement) {
+  if (element.parentElement?.contains(document.activeElement)) return;
+  element.tabIndex = -1;
+  element.style.outline = "none";
+  element.focus();
+}
+
 /** Replaces the device services that a browser lacks. */
 export function createBrowserServices(
   deviceServices: AppServices,
@@ -34,7 +42,7 @@ export function createBrowserServices(
     screenReader: {
       // A browser announces each message itself, from its alert role.
       announceMessage() {},
-      focusView: (view) => view.focus(),
+      focusView: (view) => focusElement(view as unknown as HTMLElement),
     },
   };
 }

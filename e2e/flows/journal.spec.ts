@@ -105,3 +105,18 @@ test("a second tab explains that the journal is already open", async ({
   await secondPage.getByRole("button", { name: "Retry" }).tap();
   await expect(secondPage.getByText("No tastings yet")).toBeVisible();
 });
+
+test("opening a row of a scrolled list mounts no further rows", async ({
+  app,
+  page,
+}) => {
+  await app.openJournal("entryCount=1000");
+  await page.mouse.move(195, 400);
+  await page.mouse.wheel(0, 1_000);
+  await page.waitForTimeout(500);
+  await page.touchscreen.tap(195, 400);
+  await expect(app.getButton("Duplicate")).toBeVisible();
+  await page.waitForTimeout(500);
+
+  expect(await page.getByTestId("entry-row").count()).toBeLessThan(40);
+});

@@ -1,20 +1,22 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { TouchScreen, type Point } from "./touch-screen";
 
 const TRACK_INSET = 10;
 const MAX_SLIDER_INDEX = 21;
 const SCORE_NAMES = ["Nose", "Palate", "Finish"];
-const DRAG_STEP_COUNT = 12;
-const DRAG_END_PAUSE_MS = 200;
 
 type Name = string | RegExp;
 
 /** Operates the app by role and accessible name only, and counts its taps. */
 export class AppDriver {
   readonly page: Page;
+  readonly touchScreen: TouchScreen;
   tapCount = 0;
+  doublesEveryTap = false;
 
   constructor(page: Page) {
     this.page = page;
+    this.touchScreen = new TouchScreen(page);
   }
 
   getByRole(role: Parameters<Page["getByRole"]>[0], name: Name) {
@@ -41,10 +43,24 @@ export class AppDriver {
     });
   }
 
-  async tapElement(locator: Locator, position?: { x: number; y: number }) {
+  async tapElement(locator: Locator, position?: Point) {
     this.tapCount += 1;
-    await locator.tap({ position });
+    if (this.doublesEveryTap && !position)
+      return this.doubleTapElement(locator);
+    await this.touchScreen.separateTap(await this.getCenter(locator), () =>
+      locator.tap({ position }),
+    );
   }
+
+  async doubleTapElement(locator: Locator) {
+    await expect(locator).toBeEnabled();
+    const center = await this.getCenter(locator);
+    await this.touchScreen.separateTap(center, () =>
+      this.touchScreen.sendDoubleTap(center),
+    );
+  }
+
+  doubleTapButton = (name: Name) => this.doubleTapElement(this.getButton(name));
 
   tapButton = (name: Name) => this.tapElement(this.getButton(name));
   tapDialogButton = (name: string) =>
@@ -71,6 +87,11 @@ export class AppDriver {
     return bounds;
   }
 
+  async getCenter(locator: Locator): Promise<Point> {
+    const { x, y, width, height } = await this.getBounds(locator);
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
   async tapScore(sliderName: string, score: number) {
     const slider = this.getSlider(sliderName);
     const { width, height } = await this.getBounds(slider);
@@ -92,27 +113,11 @@ export class AppDriver {
 
   /** A real touch drag from the center of locator. */
   async dragTouch(locator: Locator, deltaX: number, deltaY: number) {
-    const { x, y, width, height } = await this.getBounds(locator);
-    const session = await this.page.context().newCDPSession(this.page);
-    for (let step = 0; step <= DRAG_STEP_COUNT; step++) {
-      const fraction = step / DRAG_STEP_COUNT;
-      await session.send("Input.dispatchTouchEvent", {
-        type: step === 0 ? "touchStart" : "touchMove",
-        touchPoints: [
-          {
-            x: x + width / 2 + deltaX * fraction,
-            y: y + height / 2 + deltaY * fraction,
-          },
-        ],
-      });
-    }
-    // Without a pause the drag becomes a fling, and Chromium suppresses the next tap.
-    await this.page.waitForTimeout(DRAG_END_PAUSE_MS);
-    await session.send("Input.dispatchTouchEvent", {
-      type: "touchEnd",
-      touchPoints: [],
-    });
-    await session.detach();
+    await this.touchScreen.sendDrag(
+      await this.getCenter(locator),
+      deltaX,
+      deltaY,
+    );
   }
 
   /** Top to bottom. FlashList recycles its rows, so document order differs from screen order. */

@@ -5,6 +5,8 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.38 },
+  grow: { flexGrow: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   chipRow: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
   column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },

@@ -7,7 +7,7 @@ import { SERIF_FONT_FAMILY } from "./tokens";
 
 // The font file is already semibold; a heavier weight would be synthesized on top of it.
 const serifFont = { fontFamily: SERIF_FONT_FAMILY, fontWeight: "400" } as const;
-const fonts = configureFonts({
+export const FONTS = configureFonts({
   config: {
     headlineMedium: serifFont,
     headlineSmall: serifFont,
@@ -56,6 +56,7 @@ const lightColors = {
     level4: "#F8F2F3",
     level5: "#F5EEEF",
   },
+  placeholder: "#756567",
   highlight: "#FBE3A6",
   onHighlight: "#1C1B1B",
   scoreBands: {
@@ -106,6 +107,7 @@ const darkColors: typeof lightColors = {
     level4: "#322C2D",
     level5: "#352F30",
   },
+  placeholder: "#AD9A9C",
   highlight: "#6A5215",
   onHighlight: "#FFF4D6",
   scoreBands: {
@@ -119,8 +121,8 @@ const darkColors: typeof lightColors = {
 };
 
 export const THEMES = {
-  light: { ...MD3LightTheme, fonts, colors: lightColors },
-  dark: { ...MD3DarkTheme, fonts, colors: darkColors },
+  light: { ...MD3LightTheme, fonts: FONTS, colors: lightColors },
+  dark: { ...MD3DarkTheme, fonts: FONTS, colors: darkColors },
 };
 
 export type ThemeTokens = (typeof THEMES)["light"];

@@ -27,6 +27,7 @@ describe.each(Object.entries(THEMES))("%s theme", (_name, { colors }) => {
   it.each([
     ["onSurface", 4.5],
     ["onSurfaceVariant", 4.5],
+    ["placeholder", 4.5],
     ["primary", 4.5],
     ["error", 4.5],
     ["outline", 3],

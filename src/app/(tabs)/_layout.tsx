@@ -1,7 +1,8 @@
 import { Tabs } from "expo-router/js-tabs";
-import { Icon } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
+import { tapFilter } from "@/lib/tap-filter";
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -17,6 +18,11 @@ export default function TabsLayout() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
+      screenListeners={{
+        tabPress(event) {
+          if (!tapFilter.acceptTap()) event.preventDefault();
+        },
+      }}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,
@@ -34,7 +40,7 @@ export default function TabsLayout() {
           options={{
             title,
             tabBarIcon: ({ color }) => (
-              <Icon source={icon} size={24} color={String(color)} />
+              <AppIcon name={icon} size={24} color={color} />
             ),
           }}
         />

@@ -55,6 +55,7 @@ export function BottleSections({ bottle }: { bottle: Bottle }) {
             Log tasting from bottle
           </AppButton>
           <AppButton
+            isRepeatable
             mode="outlined"
             disabled={quantity === 0}
             onPress={() => decrementQuantity(id)}

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
 import { AppButton } from "@/components/ui/AppButton";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
-import { MutedText } from "@/components/ui/MutedText";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { joinParts } from "@/lib/text";
@@ -27,6 +27,7 @@ export function CellarBottleRow({ bottle, onDecrement }: CellarBottleRowProps) {
       trailingActions={
         onDecrement && (
           <AppButton
+            isRepeatable
             accessibilityHint={name}
             disabled={quantity === 0}
             onPress={() => onDecrement(id)}
@@ -36,15 +37,15 @@ export function CellarBottleRow({ bottle, onDecrement }: CellarBottleRowProps) {
         )
       }
     >
-      <Icon
-        source={CATEGORY_ICONS[category]}
+      <AppIcon
+        name={CATEGORY_ICONS[category]}
         size={28}
         color={quantity === 0 ? colors.outline : colors.primary}
       />
       <View style={styles.lines}>
-        <Text variant="titleMedium" numberOfLines={1}>
+        <AppText variant="titleMedium" numberOfLines={1}>
           {name}
-        </Text>
+        </AppText>
         <MutedText numberOfLines={1}>
           {joinParts([bottle.vintage, bottle.producer]) ||
             CATEGORY_LABELS[category]}

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
 import { ScoreBadge } from "@/components/score/ScoreBadge";
 import { HighlightedText } from "@/components/search/HighlightedText";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
-import { MutedText } from "@/components/ui/MutedText";
 import { TextBadge } from "@/components/ui/TextBadge";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
@@ -68,14 +68,14 @@ export function EntryRow({
       </View>
       <View style={styles.lines}>
         <View style={layout.row}>
-          <Text variant="titleMedium" numberOfLines={1} style={layout.fill}>
+          <AppText variant="titleMedium" numberOfLines={1} style={layout.fill}>
             <HighlightedText text={name} ranges={getRanges("name")} />
-          </Text>
+          </AppText>
           {isExample && <TextBadge label="Example" isSmall />}
         </View>
         <View style={styles.producerLine}>
-          <Icon
-            source={CATEGORY_ICONS[category]}
+          <AppIcon
+            name={CATEGORY_ICONS[category]}
             size={16}
             color={colors.primary}
           />
@@ -90,10 +90,10 @@ export function EntryRow({
           )}
         </View>
         {matchLines.map(({ label, ...excerpt }, index) => (
-          <Text key={index} variant="bodyMedium" numberOfLines={2}>
+          <AppText key={index} variant="bodyMedium" numberOfLines={2}>
             <MutedText>{label}: </MutedText>
             <HighlightedText {...excerpt} />
-          </Text>
+          </AppText>
         ))}
         <View style={layout.row}>
           <MutedText variant="bodySmall" numberOfLines={1} style={layout.fill}>

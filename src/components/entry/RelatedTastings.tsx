@@ -1,11 +1,10 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { ScoreBadge } from "@/components/score/ScoreBadge";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { ListRow } from "@/components/ui/ListRow";
-import { MutedText } from "@/components/ui/MutedText";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { formatCalendarDate } from "@/lib/dates";
 import { computeEntryScore } from "@/lib/scores";
@@ -31,9 +30,9 @@ export function RelatedTastings({ title, entries }: RelatedTastingsProps) {
         >
           <ScoreBadge score={computeEntryScore(entry)} diameter={36} />
           <View style={layout.fill}>
-            <Text variant="titleSmall">
+            <AppText variant="titleSmall">
               {formatCalendarDate(entry.tastedOn)}
-            </Text>
+            </AppText>
             <MutedText numberOfLines={1}>
               {joinParts([entry.year, entry.name])}
             </MutedText>

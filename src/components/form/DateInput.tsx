@@ -7,13 +7,14 @@ import { AppDialog } from "@/components/layout/AppDialog";
 import { DialogButtons } from "@/components/layout/DialogButtons";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppChip } from "@/components/ui/AppChip";
-import { MutedText } from "@/components/ui/MutedText";
+import { MutedText } from "@/components/ui/AppText";
 import { useServices } from "@/contexts/runtime-context";
 import {
   formatCalendarDate,
   listRecentDates,
   toCalendarDate,
 } from "@/lib/dates";
+import { tapFilter } from "@/lib/tap-filter";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
 
@@ -40,6 +41,7 @@ export function DateInput({ label, value, onChange, onClear }: DateInputProps) {
   const closePicker = () => setIsPickerOpen(false);
 
   function pickDate({ date }: { date: Date | undefined }) {
+    if (!tapFilter.acceptTap()) return;
     closePicker();
     if (date) onChange(toCalendarDate(date));
   }

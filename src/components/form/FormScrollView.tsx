@@ -5,6 +5,7 @@ import {
   ScrollAnchorsContext,
   type ScrollAnchors,
 } from "@/contexts/scroll-anchors-context";
+import { tapFilter } from "@/lib/tap-filter";
 import { layout } from "@/styles/layout";
 
 const FOOTER_HEIGHT = 64;
@@ -28,11 +29,15 @@ export function FormScrollView({ anchors, children }: FormScrollViewProps) {
       testID="form-scroll-view"
       bottomOffset={FOOTER_HEIGHT + suggestionsHeight}
       keyboardShouldPersistTaps="handled"
+      // By default the closing keyboard restores the offset from before the focus.
+      disableScrollOnKeyboardHide
       style={layout.fill}
     >
       <View
         ref={setContentView}
         collapsable={false}
+        // Unhandled, a repeated tap would close the keyboard.
+        onStartShouldSetResponder={tapFilter.isRepeatedTouch}
         style={layout.screenContent}
       >
         <ScrollAnchorsContext value={anchors}>{children}</ScrollAnchorsContext>

@@ -17,7 +17,7 @@ type FormTextFieldProps<Values> = TextFieldProps & {
 export const NOTES_PROPS = {
   label: "Notes",
   multiline: true,
-  contentStyle: { minHeight: 88, maxHeight: 240 },
+  style: { minHeight: 108 },
 } as const satisfies TextFieldProps;
 
 export function FormTextField<Values>({

@@ -32,11 +32,13 @@ export function QuantityInput({ value, error, onChange }: QuantityInputProps) {
           />
         </View>
         <AppIconButton
+          isRepeatable
           icon="minus"
           label="One bottle fewer"
           onPress={() => changeQuantity(-1)}
         />
         <AppIconButton
+          isRepeatable
           icon="plus"
           label="One bottle more"
           onPress={() => changeQuantity(1)}

@@ -1,22 +1,13 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { StatusBar } from "expo-status-bar";
 import type { ComponentProps, PropsWithChildren } from "react";
-import { useColorScheme, View } from "react-native";
+import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { layout } from "@/styles/layout";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { THEMES } from "@/styles/themes";
 
-type GlyphName = keyof typeof MaterialCommunityIcons.glyphMap;
-
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
-  // Icons are decorative: the control around one carries the accessible name.
-  icon: ({ name, color, size }) => (
-    <MaterialCommunityIcons
-      aria-hidden
-      name={name as GlyphName}
-      color={color}
-      size={size}
-    />
+  icon: ({ name, color = "transparent", size }) => (
+    <AppIcon name={name} color={color} size={size} />
   ),
 };
 
@@ -27,12 +18,7 @@ export function AppThemeProvider({ children }: PropsWithChildren) {
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style="auto" />
-      <View
-        role="main"
-        style={[layout.fill, { backgroundColor: theme.colors.background }]}
-      >
-        {children}
-      </View>
+      {children}
     </PaperProvider>
   );
 }

@@ -1,6 +1,6 @@
 import { ScrollView } from "react-native";
 import { AppButton } from "@/components/ui/AppButton";
-import { MutedText } from "@/components/ui/MutedText";
+import { MutedText } from "@/components/ui/AppText";
 import { useServices } from "@/contexts/runtime-context";
 import { AppDialog } from "./AppDialog";
 import { DialogButtons } from "./DialogButtons";

@@ -1,6 +1,6 @@
 import { SafeAreaView } from "react-native-safe-area-context";
+import { MutedText } from "@/components/ui/AppText";
 import { EmptyListView } from "@/components/ui/EmptyListView";
-import { MutedText } from "@/components/ui/MutedText";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
 import { ContentScrollView } from "./ContentScrollView";

@@ -12,7 +12,7 @@ import {
 import { SERIF_FONT_FAMILY } from "@/styles/tokens";
 import { FailureScreen } from "./FailureScreen";
 
-const FONTS = {
+const FONT_FILES = {
   [SERIF_FONT_FAMILY]: Fraunces_600SemiBold,
   ...MaterialCommunityIcons.font,
 };
@@ -27,7 +27,7 @@ const FAILURE_MESSAGES: Record<LoadFailure["reason"], string> = {
 /** Keeps the splash screen up until the journal and the fonts have loaded. */
 export function LaunchGate({ children }: PropsWithChildren) {
   const dispatch = useAppDispatch();
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const [result, setResult] = useState<LoadResult | null>(null);
   const isSettled = result !== null && (areFontsLoaded || fontError !== null);
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppIconButton } from "@/components/ui/AppIconButton";
+import { AppText } from "@/components/ui/AppText";
 import { navigateBack } from "@/hooks/navigate-back";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
@@ -31,7 +31,7 @@ export function ScreenAppbar({
             onPress={navigateBack}
           />
         )}
-        <Text
+        <AppText
           role="heading"
           variant="titleLarge"
           numberOfLines={1}
@@ -39,7 +39,7 @@ export function ScreenAppbar({
           style={[styles.title, !hasBackButton && styles.leadingTitle]}
         >
           {title}
-        </Text>
+        </AppText>
         {actions}
       </View>
     </View>

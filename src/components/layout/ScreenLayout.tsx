@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { FAB } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppIconButton } from "@/components/ui/AppIconButton";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
@@ -61,13 +61,11 @@ export function ScreenLayout({
           style={styles.overlay}
         >
           {addAction && (
-            <FAB
+            <AppIconButton
               icon="plus"
-              accessibilityLabel={addAction.label}
-              onPress={addAction.onPress}
-              color={colors.onPrimary}
-              animated={false}
+              iconColor={colors.onPrimary}
               style={styles.addButton}
+              {...addAction}
             />
           )}
           <SnackbarHost />
@@ -96,6 +94,12 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: "box-none",
   },
   addButton: {
+    width: 56,
+    height: 56,
+    borderRadius: SPACING.lg,
+    boxShadow: [
+      { offsetX: 0, offsetY: 2, blurRadius: 6, color: colors.backdrop },
+    ],
     alignSelf: "flex-end",
     margin: SPACING.lg,
     backgroundColor: colors.primary,

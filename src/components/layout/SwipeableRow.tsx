@@ -48,14 +48,14 @@ export function SwipeableRow({
               <AppIconButton
                 icon="pencil-outline"
                 label={`Edit ${record.name}`}
-                containerColor={colors.primary}
+                style={{ backgroundColor: colors.primary }}
                 iconColor={colors.onPrimary}
                 onPress={() => runAction(onEdit)}
               />
               <AppIconButton
                 icon="trash-can-outline"
                 label={`Delete ${record.name}`}
-                containerColor={colors.error}
+                style={{ backgroundColor: colors.error }}
                 iconColor={colors.onError}
                 onPress={() => runAction(onDelete)}
               />

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { AppButton } from "@/components/ui/AppButton";
-import { MutedText } from "@/components/ui/MutedText";
+import { MutedText } from "@/components/ui/AppText";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { AppDialog } from "./AppDialog";

@@ -20,11 +20,7 @@ export function AgeGateScreen() {
       title="Palatebook"
       message="A private tasting journal for adults of legal drinking age where they live."
     >
-      <AppButton
-        mode="contained"
-        compact
-        onPress={() => runWrite(confirmAge())}
-      >
+      <AppButton mode="contained" onPress={() => runWrite(confirmAge())}>
         I am of legal drinking age
       </AppButton>
       <AppButton onPress={() => setHasExited(true)}>Exit</AppButton>

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { Image, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { MutedText } from "@/components/ui/MutedText";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
@@ -30,13 +29,13 @@ export function OnboardingCard({
               source={require("../../../assets/images/icon.png")}
               style={styles.logo}
             />
-            <Text
+            <AppText
               role="heading"
               variant="headlineMedium"
               style={layout.centeredText}
             >
               {title}
-            </Text>
+            </AppText>
             <MutedText variant="bodyLarge" style={styles.message}>
               {message}
             </MutedText>

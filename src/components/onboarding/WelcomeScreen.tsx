@@ -11,11 +11,7 @@ export function WelcomeScreen() {
       title="Welcome"
       message="Score the nose, palate and finish of anything you taste, with no account and no signal needed. Six examples show how, and you can remove them any time."
     >
-      <AppButton
-        mode="contained"
-        compact
-        onPress={() => runWrite(loadExamples())}
-      >
+      <AppButton mode="contained" onPress={() => runWrite(loadExamples())}>
         Load example journal
       </AppButton>
       <AppButton mode="outlined" onPress={() => runWrite(completeOnboarding())}>

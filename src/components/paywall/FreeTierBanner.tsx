@@ -1,4 +1,4 @@
-import { MutedText } from "@/components/ui/MutedText";
+import { MutedText } from "@/components/ui/AppText";
 import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useAppSelector } from "@/hooks/use-store";

@@ -1,12 +1,11 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { AppButton } from "@/components/ui/AppButton";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { LabeledRow } from "@/components/ui/LabeledRow";
-import { MutedText } from "@/components/ui/MutedText";
 import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { usePaywall } from "@/hooks/entitlement/use-paywall";
@@ -69,14 +68,14 @@ export function PaywallScreen() {
             />
           )}
           {outcome && (
-            <Text
+            <AppText
               role="alert"
               aria-live="polite"
               variant="titleSmall"
               style={[styles.status, layout.centeredText]}
             >
               {BILLING_MESSAGES[outcome]}
-            </Text>
+            </AppText>
           )}
           <AppButton mode="outlined" disabled={isBusy} onPress={startRestore}>
             Restore

@@ -1,6 +1,7 @@
-import { Pressable, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
-import { MutedText } from "@/components/ui/MutedText";
+import { View } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import type { Plan, PlanId } from "@/services/billing/billing-service";
 import { layout } from "@/styles/layout";
@@ -22,29 +23,25 @@ export function PlanOption({ plan, isSelected, onSelect }: PlanOptionProps) {
   const { colors } = useThemeTokens();
   const { name, period } = PLAN_LABELS[plan.id];
   return (
-    <Pressable
+    <AppPressable
       role="radio"
       aria-checked={isSelected}
       onPress={onSelect}
-      style={({ pressed }) => [
-        styles.option,
-        isSelected && styles.selected,
-        pressed && layout.pressed,
-      ]}
+      style={[styles.option, isSelected && styles.selected]}
     >
       <View style={layout.row}>
-        <Text variant="titleMedium" style={layout.fill}>
+        <AppText variant="titleMedium" style={layout.fill}>
           {name}
-        </Text>
-        <Icon
-          source={isSelected ? "radiobox-marked" : "radiobox-blank"}
+        </AppText>
+        <AppIcon
+          name={isSelected ? "radiobox-marked" : "radiobox-blank"}
           size={20}
           color={colors.primary}
         />
       </View>
-      <Text variant="headlineSmall">{plan.displayPrice}</Text>
+      <AppText variant="headlineSmall">{plan.displayPrice}</AppText>
       <MutedText>{period}</MutedText>
-    </Pressable>
+    </AppPressable>
   );
 }
 

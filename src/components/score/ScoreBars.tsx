@@ -1,6 +1,5 @@
 import { useWindowDimensions, View } from "react-native";
-import { Text } from "react-native-paper";
-import { MutedText } from "@/components/ui/MutedText";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import {
   describeScore,
@@ -45,9 +44,9 @@ export function ScoreBars({ scores }: { scores: Scores }) {
             ]}
           />
         </View>
-        <Text style={[styles.value, { width: VALUE_WIDTH * fontScale }]}>
+        <AppText style={[styles.value, { width: VALUE_WIDTH * fontScale }]}>
           {formatScore(score)}
-        </Text>
+        </AppText>
       </View>
     );
   });

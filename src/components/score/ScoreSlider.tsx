@@ -1,7 +1,7 @@
 import { clsx } from "clsx";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { AppIconButton } from "@/components/ui/AppIconButton";
+import { AppText } from "@/components/ui/AppText";
 import { useServices } from "@/contexts/runtime-context";
 import {
   describeScore,
@@ -41,9 +41,9 @@ export function ScoreSlider({
   return (
     <View>
       <View style={styles.labelRow}>
-        <Text aria-hidden variant="titleMedium" style={styles.label}>
+        <AppText aria-hidden variant="titleMedium" style={styles.label}>
           {label}
-        </Text>
+        </AppText>
         {score !== null && (
           <AppIconButton
             icon="close"
@@ -52,19 +52,21 @@ export function ScoreSlider({
           />
         )}
         <AppIconButton
+          isRepeatable
           icon="minus-circle-outline"
           label={`Decrease ${accessibleName}`}
           onPress={() => changeScore(stepScore(score, -1))}
         />
-        <Text
+        <AppText
           aria-hidden
           variant="titleLarge"
           maxFontSizeMultiplier={1.3}
           style={styles.value}
         >
           {formatScore(score)}
-        </Text>
+        </AppText>
         <AppIconButton
+          isRepeatable
           icon="plus-circle-outline"
           label={`Increase ${accessibleName}`}
           onPress={() => changeScore(stepScore(score, 1))}

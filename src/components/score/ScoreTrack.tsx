@@ -1,9 +1,10 @@
 import Slider from "@react-native-community/slider";
-import { useState } from "react";
+import { useId, useState } from "react";
 import { Platform, Text, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { MAX_SCORE, SCORE_STEP, type Score } from "@/lib/scores";
+import { tapFilter } from "@/lib/tap-filter";
 import { MIN_TOUCH_SIZE } from "@/styles/tokens";
 
 // The native slider has no unset state, so it moves over indices: 0 is unset and 1 is a score of 0.
@@ -35,6 +36,7 @@ type ScoreTrackProps = { score: Score; onChange: (score: Score) => void };
 export function ScoreTrack({ score, onChange }: ScoreTrackProps) {
   const styles = useStyles();
   const { colors } = useThemeTokens();
+  const id = useId();
   const [width, setWidth] = useState(0);
 
   function handleTouch({ x }: { x: number }) {
@@ -48,7 +50,7 @@ export function ScoreTrack({ score, onChange }: ScoreTrackProps) {
     .runOnJS(true)
     .maxDistance(TOUCH_SLOP)
     .maxDuration(MAX_TAP_DURATION_MS)
-    .onStart(handleTouch);
+    .onStart((event) => tapFilter.acceptTap(id) && handleTouch(event));
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])

@@ -33,6 +33,7 @@ export function SearchScreen() {
   return (
     <ScreenLayout isTab title="Search">
       <SearchInput
+        label="Search tastings"
         query={query}
         onChange={setQuery}
         onSubmit={() => submitQuery(query)}

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { ProgressBar, Text } from "react-native-paper";
+import { ProgressBar } from "react-native-paper";
 import { AppDialog } from "@/components/layout/AppDialog";
 import { DialogButtons } from "@/components/layout/DialogButtons";
 import { AppButton } from "@/components/ui/AppButton";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { LabeledRow } from "@/components/ui/LabeledRow";
-import { MutedText } from "@/components/ui/MutedText";
 import { useExport } from "@/hooks/export/use-export";
 import { useAppSelector } from "@/hooks/use-store";
 import { formatCount } from "@/lib/text";
@@ -42,9 +42,9 @@ export function ExportRow() {
           {state.files.map((file) => (
             <View key={file.fileName} style={layout.row}>
               <View style={layout.fill}>
-                <Text variant="titleSmall">
+                <AppText variant="titleSmall">
                   {file.title} · {formatCount(file.rowCount, "row")}
-                </Text>
+                </AppText>
                 <MutedText variant="bodySmall">{file.fileName}</MutedText>
               </View>
               <AppButton

@@ -1,7 +1,6 @@
-import { Text } from "react-native-paper";
 import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { MutedText } from "@/components/ui/MutedText";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { formatCalendarDate } from "@/lib/dates";
 import legalText from "../../../assets/legal-text.json";
@@ -18,9 +17,9 @@ export function LegalScreen({
         <MutedText>Effective {formatCalendarDate(effectiveOn)}</MutedText>
         {sections.map(({ heading, body }) => (
           <SectionCard key={heading} title={heading}>
-            <Text selectable variant="bodyMedium">
+            <AppText selectable variant="bodyMedium">
               {body}
-            </Text>
+            </AppText>
           </SectionCard>
         ))}
       </ContentScrollView>

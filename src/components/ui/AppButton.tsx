@@ -1,25 +1,66 @@
-import { StyleSheet } from "react-native";
-import { Button, type ButtonProps } from "react-native-paper";
-import { useThemeTokens } from "@/hooks/use-theme-tokens";
-import { MIN_TOUCH_SIZE, RADIUS } from "@/styles/tokens";
+import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
+import { layout } from "@/styles/layout";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/styles/tokens";
+import { AppIcon } from "./AppIcon";
+import { AppPressable, type AppPressableProps } from "./AppPressable";
+import { AppText } from "./AppText";
 
-type AppButtonProps = ButtonProps & { isDestructive?: boolean };
+type AppButtonProps = AppPressableProps & {
+  mode?: "text" | "outlined" | "contained";
+  icon?: string;
+  isDestructive?: boolean;
+};
 
-export function AppButton({ isDestructive, style, ...props }: AppButtonProps) {
+/** A Material button without Paper's animated surface, which is slow to mount. */
+export function AppButton({
+  mode = "text",
+  icon,
+  isDestructive,
+  style,
+  children,
+  ...props
+}: AppButtonProps) {
+  const styles = useStyles();
   const { colors } = useThemeTokens();
+  const accentColor = isDestructive ? colors.error : colors.primary;
+  const color = mode === "contained" ? colors.onPrimary : accentColor;
+
   return (
-    <Button
-      textColor={isDestructive ? colors.error : undefined}
-      // Paper keeps the label on one line, so a larger scale would truncate it.
-      maxFontSizeMultiplier={1.5}
-      style={[styles.button, style]}
-      contentStyle={styles.content}
+    <AppPressable
+      style={[
+        styles.button,
+        styles[mode],
+        props.disabled && layout.disabled,
+        style,
+      ]}
       {...props}
-    />
+    >
+      {icon !== undefined && <AppIcon name={icon} size={18} color={color} />}
+      <AppText
+        variant="labelLarge"
+        maxFontSizeMultiplier={1.5}
+        style={[styles.label, { color }]}
+      >
+        {children}
+      </AppText>
+    </AppPressable>
   );
 }
 
-const styles = StyleSheet.create({
-  button: { borderRadius: RADIUS.full },
-  content: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
-});
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.full,
+  },
+  text: { paddingHorizontal: SPACING.md },
+  outlined: { borderWidth: 1, borderColor: colors.outline },
+  contained: { paddingHorizontal: 20, backgroundColor: colors.primary },
+  label: { flexShrink: 1, textAlign: "center", userSelect: "none" },
+}));

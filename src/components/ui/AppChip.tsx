@@ -1,8 +1,9 @@
-import { Pressable, View, type StyleProp, type ViewStyle } from "react-native";
-import { Icon, Text } from "react-native-paper";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
-import { layout } from "@/styles/layout";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/styles/tokens";
+import { AppIcon } from "./AppIcon";
+import { AppPressable } from "./AppPressable";
+import { AppText } from "./AppText";
 
 type AppChipProps = {
   label: string;
@@ -34,13 +35,12 @@ export function AppChip({
   const isFilled = isSelected || isRemovable;
   const color = isFilled ? colors.onPrimary : colors.onSurfaceVariant;
   return (
-    <Pressable
-      role="button"
+    <AppPressable
       aria-label={isRemovable ? `Remove ${label}` : accessibilityLabel}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
-      style={({ pressed }) => [styles.target, pressed && layout.pressed, style]}
+      style={[styles.target, style]}
     >
       <View
         style={[
@@ -50,18 +50,18 @@ export function AppChip({
         ]}
       >
         {icon !== undefined && (
-          <Icon source={icon} size={isStacked ? 20 : 16} color={color} />
+          <AppIcon name={icon} size={isStacked ? 20 : 16} color={color} />
         )}
-        <Text
+        <AppText
           variant={isStacked ? "labelMedium" : "labelLarge"}
           numberOfLines={1}
           style={[styles.label, { color }]}
         >
           {label}
-        </Text>
-        {isRemovable && <Icon source="close" size={16} color={color} />}
+        </AppText>
+        {isRemovable && <AppIcon name="close" size={16} color={color} />}
       </View>
-    </Pressable>
+    </AppPressable>
   );
 }
 

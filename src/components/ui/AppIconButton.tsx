@@ -1,25 +1,37 @@
 import { StyleSheet } from "react-native";
-import { IconButton, type IconButtonProps } from "react-native-paper";
+import { useThemeTokens } from "@/hooks/use-theme-tokens";
+import { layout } from "@/styles/layout";
 import { MIN_TOUCH_SIZE, RADIUS } from "@/styles/tokens";
+import { AppIcon } from "./AppIcon";
+import { AppPressable, type AppPressableProps } from "./AppPressable";
 
-type AppIconButtonProps = Pick<
-  IconButtonProps,
-  "icon" | "disabled" | "iconColor" | "containerColor"
-> & {
+type AppIconButtonProps = AppPressableProps & {
+  icon: string;
   label: string;
-  onPress: () => void;
+  iconColor?: string;
 };
 
-export function AppIconButton({ label, ...props }: AppIconButtonProps) {
-  // Paper's default hitSlop would overlap the neighboring button.
+export function AppIconButton({
+  icon,
+  label,
+  iconColor,
+  style,
+  ...props
+}: AppIconButtonProps) {
+  const { colors } = useThemeTokens();
+
   return (
-    <IconButton
-      accessibilityLabel={label}
-      size={22}
-      hitSlop={0}
-      style={styles.button}
+    <AppPressable
+      aria-label={label}
+      style={[styles.button, props.disabled && layout.disabled, style]}
       {...props}
-    />
+    >
+      <AppIcon
+        name={icon}
+        size={22}
+        color={iconColor ?? colors.onSurfaceVariant}
+      />
+    </AppPressable>
   );
 }
 
@@ -27,7 +39,8 @@ const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
-    margin: 0,
+    alignItems: "center",
+    justifyContent: "center",
     borderRadius: RADIUS.full,
   },
 });

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { Icon } from "react-native-paper";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
-import { MutedText } from "./MutedText";
+import { AppIcon } from "./AppIcon";
+import { MutedText } from "./AppText";
 
 export type Attribute = { icon: string; label: string; text: string | null };
 
@@ -21,7 +21,7 @@ export function AttributeList({ attributes }: { attributes: Attribute[] }) {
         style={styles.attribute}
       >
         <View style={styles.icon}>
-          <Icon source={icon} size={16} color={colors.onSurfaceVariant} />
+          <AppIcon name={icon} size={16} color={colors.onSurfaceVariant} />
         </View>
         <MutedText style={layout.fill}>{text}</MutedText>
       </View>

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
 import { AppButton } from "./AppButton";
-import { MutedText } from "./MutedText";
+import { AppIcon } from "./AppIcon";
+import { AppText, MutedText } from "./AppText";
 
 type EmptyListViewProps = {
   icon: string;
@@ -24,19 +24,19 @@ export function EmptyListView({
   const { colors } = useThemeTokens();
   return (
     <View style={styles.container}>
-      <Icon
-        source={icon}
+      <AppIcon
+        name={icon}
         size={56}
         color={isError ? colors.error : colors.outline}
       />
-      <Text
+      <AppText
         role="heading"
         aria-level={2}
         variant="titleLarge"
         style={layout.centeredText}
       >
         {title}
-      </Text>
+      </AppText>
       <MutedText style={styles.message}>{message}</MutedText>
       {action && (
         <AppButton

@@ -1,19 +1,16 @@
-import { Text } from "react-native-paper";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import { SPACING } from "@/styles/tokens";
+import { AppText } from "./AppText";
 
-export function FieldError({ message }: { message: string | undefined }) {
+export function FieldError({ message }: { message: string }) {
   const styles = useStyles();
-  if (message === undefined) return null;
+  useAnnouncement(message);
+
   return (
-    <Text
-      role="alert"
-      aria-live="polite"
-      variant="bodySmall"
-      style={styles.error}
-    >
+    <AppText role="alert" variant="bodySmall" style={styles.error}>
       {message}
-    </Text>
+    </AppText>
   );
 }
 

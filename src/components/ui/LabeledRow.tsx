@@ -1,9 +1,9 @@
 import { View } from "react-native";
-import { Icon, Text } from "react-native-paper";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
+import { AppIcon } from "./AppIcon";
+import { AppText, MutedText } from "./AppText";
 import { ListRow, type ListRowProps } from "./ListRow";
-import { MutedText } from "./MutedText";
 
 type LabeledRowProps = ListRowProps & {
   icon?: string;
@@ -25,26 +25,30 @@ export function LabeledRow({
   return (
     <ListRow {...props}>
       {icon !== undefined && (
-        <Icon
-          source={icon}
+        <AppIcon
+          name={icon}
           size={22}
           color={isDestructive ? colors.error : colors.primary}
         />
       )}
       <View style={layout.fill}>
-        <Text
+        <AppText
           variant="bodyLarge"
           numberOfLines={2}
           style={isDestructive && { color: colors.error }}
         >
           {title}
-        </Text>
+        </AppText>
         {Boolean(description) && (
           <MutedText numberOfLines={2}>{description}</MutedText>
         )}
       </View>
       {trailingIcon !== undefined && (
-        <Icon source={trailingIcon} size={20} color={colors.onSurfaceVariant} />
+        <AppIcon
+          name={trailingIcon}
+          size={20}
+          color={colors.onSurfaceVariant}
+        />
       )}
     </ListRow>
   );

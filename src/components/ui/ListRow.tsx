@@ -1,26 +1,32 @@
 import type { ReactNode } from "react";
-import { Pressable, View, type PressableProps } from "react-native";
+import { View } from "react-native";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import { SPACING } from "@/styles/tokens";
+import { AppPressable, type AppPressableProps } from "./AppPressable";
 
-export type ListRowProps = Omit<PressableProps, "style" | "children"> & {
-  children?: ReactNode;
+export type ListRowProps = Partial<Omit<AppPressableProps, "style">> & {
   /** Buttons beside the pressable area; a button cannot contain another. */
   trailingActions?: ReactNode;
 };
 
-export function ListRow({ children, trailingActions, ...props }: ListRowProps) {
+export function ListRow({
+  children,
+  trailingActions,
+  onPress,
+  ...props
+}: ListRowProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {props.onPress ? (
-        <Pressable
-          role="button"
-          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+      {onPress ? (
+        <AppPressable
+          onPress={onPress}
+          style={styles.content}
+          pressedStyle={styles.pressed}
           {...props}
         >
           {children}
-        </Pressable>
+        </AppPressable>
       ) : (
         <View style={styles.content}>{children}</View>
       )}

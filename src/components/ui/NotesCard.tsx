@@ -1,13 +1,13 @@
-import { Text } from "react-native-paper";
+import { AppText } from "./AppText";
 import { SectionCard } from "./SectionCard";
 
 export function NotesCard({ notes }: { notes: string }) {
   if (notes === "") return null;
   return (
     <SectionCard title="Notes">
-      <Text selectable variant="bodyLarge">
+      <AppText selectable variant="bodyLarge">
         {notes}
-      </Text>
+      </AppText>
     </SectionCard>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
-import { Icon } from "react-native-paper";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { SPACING } from "@/styles/tokens";
 import { AppButton } from "./AppButton";
-import { MutedText } from "./MutedText";
+import { AppIcon } from "./AppIcon";
+import { MutedText } from "./AppText";
 
 type NoticeBannerProps = {
   icon: string;
@@ -25,7 +25,7 @@ export function NoticeBanner({
   const { colors } = useThemeTokens();
   return (
     <View style={[styles.banner, style]}>
-      <Icon source={icon} size={18} color={colors.onSurfaceVariant} />
+      <AppIcon name={icon} size={18} color={colors.onSurfaceVariant} />
       <View style={styles.text}>
         <MutedText>{message}</MutedText>
         {children}

@@ -1,38 +1,55 @@
 import { TextInput, View } from "react-native";
-import { Icon } from "react-native-paper";
+import { useTextInput } from "@/hooks/form/use-text-input";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
-import { RADIUS, SPACING } from "@/styles/tokens";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/styles/tokens";
+import { AppIcon } from "./AppIcon";
 import { AppIconButton } from "./AppIconButton";
+import { FieldError } from "./FieldError";
+
+const MAX_QUERY_LENGTH = 1_000;
 
 type SearchInputProps = {
+  label: string;
   query: string;
   onChange: (query: string) => void;
-  onSubmit: () => void;
+  onSubmit?: () => void;
 };
 
 /** Paper's Searchbar has 40 dp buttons, and exposes its clear button while it is invisible. */
-export function SearchInput({ query, onChange, onSubmit }: SearchInputProps) {
+export function SearchInput({
+  label,
+  query,
+  onChange,
+  onSubmit,
+}: SearchInputProps) {
   const styles = useStyles();
   const { colors } = useThemeTokens();
+  const { refusalMessage, containerProps, inputProps } = useTextInput({
+    value: query,
+    onChangeText: onChange,
+    maxEditLength: MAX_QUERY_LENGTH,
+  });
+
   return (
     <View style={styles.container}>
       <View style={[layout.row, styles.bar]}>
-        <Icon source="magnify" size={22} color={colors.onSurfaceVariant} />
-        <TextInput
-          role="searchbox"
-          accessibilityLabel="Search tastings"
-          placeholder="Search tastings"
-          placeholderTextColor={colors.onSurfaceVariant}
-          selectionColor={colors.primary}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={query}
-          onChangeText={onChange}
-          onSubmitEditing={onSubmit}
-          style={styles.input}
-        />
+        <AppIcon name="magnify" size={22} color={colors.onSurfaceVariant} />
+        <View style={layout.fill} {...containerProps}>
+          <TextInput
+            role="searchbox"
+            accessibilityLabel={label}
+            placeholder={label}
+            placeholderTextColor={colors.placeholder}
+            cursorColor={colors.primary}
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="search"
+            onSubmitEditing={onSubmit}
+            style={styles.input}
+            {...inputProps}
+          />
+        </View>
         {query !== "" && (
           <AppIconButton
             icon="close"
@@ -41,6 +58,7 @@ export function SearchInput({ query, onChange, onSubmit }: SearchInputProps) {
           />
         )}
       </View>
+      {refusalMessage && <FieldError message={refusalMessage} />}
     </View>
   );
 }
@@ -59,9 +77,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outline,
   },
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 48,
+    minHeight: MIN_TOUCH_SIZE,
     fontSize: 16,
     color: colors.onSurface,
     outlineStyle: "solid",

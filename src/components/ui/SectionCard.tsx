@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
-import { Text } from "react-native-paper";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import { RADIUS, SPACING } from "@/styles/tokens";
+import { AppText } from "./AppText";
 
 type SectionCardProps = {
   title?: string;
@@ -22,9 +22,9 @@ export function SectionCard({
   return (
     <View style={styles.section}>
       {title !== undefined && (
-        <Text role="heading" aria-level={2} variant="titleSmall">
+        <AppText role="heading" aria-level={2} variant="titleSmall">
           {title}
-        </Text>
+        </AppText>
       )}
       <View style={styles.card}>
         <View style={[isList ? styles.listContent : styles.content, style]}>

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Divider, Text } from "react-native-paper";
+import { Divider } from "react-native-paper";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
+import { AppText, MutedText } from "./AppText";
 import { AttributeList, type Attribute } from "./AttributeList";
-import { MutedText } from "./MutedText";
 import { SectionCard } from "./SectionCard";
 
 const LONG_HEADER_LENGTH = 80;
@@ -28,7 +28,7 @@ export function SummaryCard({
     <SectionCard style={styles.card}>
       <View style={styles.header}>
         <View style={layout.fill}>
-          <Text
+          <AppText
             selectable
             role="heading"
             aria-level={2}
@@ -36,7 +36,7 @@ export function SummaryCard({
             style={isLong && styles.longName}
           >
             {name}
-          </Text>
+          </AppText>
           {subtitle !== "" && (
             <MutedText variant={isLong ? "bodyMedium" : "bodyLarge"}>
               {subtitle}

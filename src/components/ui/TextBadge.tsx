@@ -1,7 +1,8 @@
 import { View } from "react-native";
-import { Icon, Text } from "react-native-paper";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { RADIUS, SPACING } from "@/styles/tokens";
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
 
 type TextBadgeProps = { label: string; icon?: string; isSmall?: boolean };
 
@@ -11,14 +12,14 @@ export function TextBadge({ label, icon, isSmall }: TextBadgeProps) {
   return (
     <View style={[styles.badge, isSmall && styles.smallBadge]}>
       {icon !== undefined && (
-        <Icon source={icon} size={14} color={colors.onSurfaceVariant} />
+        <AppIcon name={icon} size={14} color={colors.onSurfaceVariant} />
       )}
-      <Text
+      <AppText
         variant={isSmall ? "labelSmall" : "labelLarge"}
         style={styles.label}
       >
         {label}
-      </Text>
+      </AppText>
     </View>
   );
 }

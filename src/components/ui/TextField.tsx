@@ -1,17 +1,25 @@
-import type { Ref } from "react";
-import { View, type TextInput as NativeTextInput } from "react-native";
-import { TextInput, type TextInputProps } from "react-native-paper";
-import { createStylesHook } from "@/hooks/use-theme-tokens";
+import type { Ref, RefObject } from "react";
+import {
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from "react-native";
+import { useTextInput } from "@/hooks/form/use-text-input";
+import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { RADIUS, SPACING } from "@/styles/tokens";
+import { MutedText } from "./AppText";
 import { FieldError } from "./FieldError";
 
-export type TextFieldProps = Omit<
-  TextInputProps,
-  "label" | "error" | "ref" | "theme"
-> & {
+const MAX_EDIT_LENGTH = 100_000;
+
+export type TextFieldProps = Omit<TextInputProps, "onFocus" | "onBlur"> & {
   label?: string;
   error?: string;
-  inputRef?: Ref<NativeTextInput>;
+  inputRef?: RefObject<TextInput | null>;
+  containerRef?: Ref<View>;
+  containerStyle?: StyleProp<ViewStyle>;
 };
 
 /** For drink and producer names, which autocorrect would rewrite. */
@@ -21,48 +29,102 @@ export const PROPER_NAME_PROPS = {
   spellCheck: false,
 } as const satisfies TextFieldProps;
 
+/** A Material outlined field with a fixed label. Paper's animated one renders again after every layout. */
 export function TextField({
   label,
   error,
   inputRef,
+  containerRef,
+  containerStyle,
   style,
-  contentStyle,
+  value,
+  onChangeText,
   ...props
 }: TextFieldProps) {
   const styles = useStyles();
+  const { colors } = useThemeTokens();
+  const { isFocused, refusalMessage, containerProps, inputProps } =
+    useTextInput({
+      value,
+      onChangeText,
+      inputRef,
+      maxEditLength: MAX_EDIT_LENGTH,
+    });
+  const message = refusalMessage ?? error;
+  const isInvalid = message !== undefined;
+
   return (
-    <View>
+    <View
+      ref={containerRef}
+      collapsable={false}
+      style={[styles.container, containerStyle]}
+      {...containerProps}
+    >
       <TextInput
-        ref={inputRef}
-        mode="outlined"
-        label={label}
         accessibilityLabel={label}
-        accessibilityHint={error}
-        aria-invalid={error !== undefined}
-        error={error !== undefined}
+        accessibilityHint={message}
+        aria-invalid={isInvalid}
         autoComplete="off"
         // react-native-web does not implement submitBehavior.
         blurOnSubmit={props.submitBehavior === "submit" ? false : undefined}
-        contentStyle={[
-          props.multiline && styles.multilineContent,
-          contentStyle,
+        placeholderTextColor={colors.placeholder}
+        cursorColor={colors.primary}
+        style={[
+          styles.input,
+          props.multiline && styles.multiline,
+          isFocused && styles.focused,
+          isInvalid && styles.invalid,
+          style,
         ]}
-        outlineStyle={styles.outline}
-        style={[styles.input, style]}
         {...props}
+        {...inputProps}
       />
-      <FieldError message={error} />
+      {label !== undefined && (
+        <MutedText
+          aria-hidden
+          variant="bodySmall"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={[styles.label, isInvalid && styles.invalidLabel]}
+        >
+          {label}
+        </MutedText>
+      )}
+      {isInvalid && <FieldError message={message} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  input: { backgroundColor: colors.surface },
-  // A margin, because text scrolls through padding and would run under the label.
-  multilineContent: {
-    marginVertical: SPACING.md,
-    paddingTop: SPACING.xs,
-    paddingBottom: 0,
+  container: { marginTop: SPACING.xs },
+  input: {
+    minHeight: 48,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.badge,
+    borderColor: colors.outline,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    outlineColor: colors.primary,
+    fontSize: 16,
+    color: colors.onSurface,
   },
-  outline: { borderRadius: RADIUS.badge },
+  multiline: {
+    minHeight: 68,
+    maxHeight: 240,
+    paddingTop: SPACING.md,
+    textAlignVertical: "top",
+  },
+  focused: { borderColor: colors.primary, outlineWidth: 1 },
+  invalid: { borderColor: colors.error, outlineColor: colors.error },
+  label: {
+    position: "absolute",
+    top: -SPACING.sm,
+    left: 9,
+    paddingHorizontal: SPACING.xs,
+    backgroundColor: colors.surface,
+    pointerEvents: "none",
+  },
+  invalidLabel: { color: colors.error },
 }));

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { ScoreBadge } from "@/components/score/ScoreBadge";
 import { ScoreBars } from "@/components/score/ScoreBars";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
-import { MutedText } from "@/components/ui/MutedText";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { TextBadge } from "@/components/ui/TextBadge";
 import {
@@ -26,9 +25,9 @@ export function FlightItemList({ items }: { items: FlightItem[] }) {
             <View style={layout.row}>
               <MutedText variant="titleLarge">{item.position}</MutedText>
               <View style={styles.title}>
-                <Text variant="titleMedium" style={styles.name}>
+                <AppText variant="titleMedium" style={styles.name}>
                   {item.name}
-                </Text>
+                </AppText>
                 {highestItems.includes(item) && (
                   <TextBadge icon="trophy-outline" label="Highest" isSmall />
                 )}
@@ -41,9 +40,9 @@ export function FlightItemList({ items }: { items: FlightItem[] }) {
             </View>
             {hasAnyScore(item) && <ScoreBars scores={item} />}
             {item.note !== "" && (
-              <Text selectable variant="bodyMedium">
+              <AppText selectable variant="bodyMedium">
                 {item.note}
-              </Text>
+              </AppText>
             )}
           </View>
         </ListRow>

@@ -1,6 +1,7 @@
-import { Pressable, View } from "react-native";
-import { Icon, Text } from "react-native-paper";
-import { MutedText } from "@/components/ui/MutedText";
+import { View } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { useHistoryIndex } from "@/hooks/history/use-history-index";
@@ -27,31 +28,27 @@ export function DrinkSuggestions({ form, onPick }: DrinkSuggestionsProps) {
   return (
     <View role="group" aria-label="Tasted before" style={styles.list}>
       {drinks.map((drink, index) => (
-        <Pressable
+        <AppPressable
           key={index}
           role="button"
           onPress={() => onPick(drink)}
-          style={({ pressed }) => [
-            layout.row,
-            styles.row,
-            pressed && layout.pressed,
-          ]}
+          style={[layout.row, styles.row]}
         >
-          <Icon
-            source={CATEGORY_ICONS[drink.category]}
+          <AppIcon
+            name={CATEGORY_ICONS[drink.category]}
             size={20}
             color={colors.primary}
           />
           <View style={layout.fill}>
-            <Text variant="titleSmall" numberOfLines={1}>
+            <AppText variant="titleSmall" numberOfLines={1}>
               {drink.name}
-            </Text>
+            </AppText>
             <MutedText variant="bodySmall" numberOfLines={1}>
               {joinParts([drink.producer, drink.year]) ||
                 CATEGORY_LABELS[drink.category]}
             </MutedText>
           </View>
-        </Pressable>
+        </AppPressable>
       ))}
     </View>
   );

@@ -29,7 +29,6 @@ export function EntryEditor({ session }: { session: EditorSession }) {
         !storedEntry && (
           <AppButton
             mode="outlined"
-            compact
             disabled={isSaving}
             onPress={() => editor.requestSave("next-entry")}
           >

@@ -58,10 +58,10 @@ export function FlightFields({ form }: { form: EntryForm }) {
         />
       ))}
       <ScrollAnchor name="flightItems">
-        <AppButton mode="contained-tonal" icon="plus" onPress={addItem}>
+        <AppButton mode="outlined" icon="plus" onPress={addItem}>
           Add drink
         </AppButton>
-        <FieldError message={error} />
+        {error && <FieldError message={error} />}
       </ScrollAnchor>
     </>
   );

@@ -1,10 +1,10 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
 import { FormTextField } from "@/components/form/FormTextField";
 import { ScrollAnchor } from "@/components/form/ScrollAnchor";
 import { ScoreBadge } from "@/components/score/ScoreBadge";
 import { AppIconButton } from "@/components/ui/AppIconButton";
+import { AppText } from "@/components/ui/AppText";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
 import { useParentScrollAnchors } from "@/contexts/scroll-anchors-context";
@@ -41,9 +41,9 @@ export function FlightItemCard({
     <ScrollAnchor name={path} role="group" aria-label={glassName}>
       <SectionCard isList>
         <View style={[layout.row, styles.header]}>
-          <Text aria-hidden variant="titleLarge" style={styles.number}>
+          <AppText aria-hidden variant="titleLarge" style={styles.number}>
             {index + 1}
-          </Text>
+          </AppText>
           <FormTextField
             form={form}
             path={`${path}.name`}
@@ -67,7 +67,7 @@ export function FlightItemCard({
             accessibilityLabel={`Note on ${glassName}`}
             placeholder="Note"
             multiline
-            contentStyle={styles.note}
+            style={styles.note}
             containerStyle={layout.fill}
           />
           <AppIconButton

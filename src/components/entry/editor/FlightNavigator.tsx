@@ -1,6 +1,7 @@
-import { Pressable, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ScoreBadge } from "@/components/score/ScoreBadge";
-import { MutedText } from "@/components/ui/MutedText";
+import { AppPressable } from "@/components/ui/AppPressable";
+import { MutedText } from "@/components/ui/AppText";
 import type { ScrollAnchors } from "@/contexts/scroll-anchors-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFlightItemScore } from "@/hooks/entry/use-flight-item-score";
@@ -22,16 +23,16 @@ function GlassButton({
   const styles = useStyles();
   const score = useFlightItemScore(form, index);
   return (
-    <Pressable
+    <AppPressable
       role="button"
       aria-label={`Go to ${getGlassName(index)}`}
       accessibilityValue={{ text: describeScore(score) }}
       onPress={() => anchors.scrollToAnchor(`flightItems[${index}]`)}
-      style={({ pressed }) => [styles.glass, pressed && layout.pressed]}
+      style={[styles.glass]}
     >
       <MutedText variant="labelSmall">{index + 1}</MutedText>
       <ScoreBadge score={score} diameter={32} />
-    </Pressable>
+    </AppPressable>
   );
 }
 

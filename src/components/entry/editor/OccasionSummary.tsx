@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet } from "react-native";
-import { Icon } from "react-native-paper";
-import { MutedText } from "@/components/ui/MutedText";
+import { StyleSheet } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
+import { MutedText } from "@/components/ui/AppText";
 import { useServices } from "@/contexts/runtime-context";
 import { useParentScrollAnchors } from "@/contexts/scroll-anchors-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
@@ -22,18 +23,14 @@ export function OccasionSummary({ form }: { form: EntryForm }) {
     location,
   }));
   return (
-    <Pressable
+    <AppPressable
       role="button"
       accessibilityHint="Goes to the date, occasion and location"
       onPress={() => scrollToAnchor("occasion")}
-      style={({ pressed }) => [
-        layout.row,
-        styles.line,
-        pressed && layout.pressed,
-      ]}
+      style={[layout.row, styles.line]}
     >
-      <Icon
-        source="calendar-outline"
+      <AppIcon
+        name="calendar-outline"
         size={16}
         color={colors.onSurfaceVariant}
       />
@@ -44,8 +41,8 @@ export function OccasionSummary({ form }: { form: EntryForm }) {
           values.location.trim(),
         ])}
       </MutedText>
-      <Icon source="chevron-down" size={16} color={colors.onSurfaceVariant} />
-    </Pressable>
+      <AppIcon name="chevron-down" size={16} color={colors.onSurfaceVariant} />
+    </AppPressable>
   );
 }
 

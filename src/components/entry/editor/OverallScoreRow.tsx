@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Text } from "react-native-paper";
+import { AppText } from "@/components/ui/AppText";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
@@ -10,9 +10,9 @@ export function OverallScoreRow({ form }: { form: EntryForm }) {
   const styles = useStyles();
   return (
     <View style={[layout.row, styles.row]}>
-      <Text aria-hidden variant="titleLarge" style={layout.fill}>
+      <AppText aria-hidden variant="titleLarge" style={layout.fill}>
         Overall
-      </Text>
+      </AppText>
       <FormOverallScore form={form} />
     </View>
   );
