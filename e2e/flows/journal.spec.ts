@@ -120,3 +120,12 @@ test("opening a row of a scrolled list mounts no further rows", async ({
 
   expect(await page.getByTestId("entry-row").count()).toBeLessThan(40);
 });
+
+test("swiping a row closes the row that was open", async ({ app }) => {
+  await app.openJournal("entryCount=2");
+  await app.dragTouch(app.getEntryRows().first(), -150, 0);
+  await app.dragTouch(app.getEntryRows().last(), -150, 0);
+
+  await expect(app.getEntryRows().first()).toBeEnabled();
+  await expect(app.getButton(/^Delete /)).toHaveCount(1);
+});

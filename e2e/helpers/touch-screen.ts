@@ -47,6 +47,8 @@ export class TouchScreen {
       });
     }
     await session.detach();
+    // Lets a wrongly accepted second tap take effect before the caller asserts.
+    await waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
   }
 
   async sendDrag({ x, y }: Point, deltaX: number, deltaY: number) {

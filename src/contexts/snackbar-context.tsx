@@ -1,26 +1,32 @@
 import {
   createContext,
+  use,
   useState,
   type Dispatch,
   type PropsWithChildren,
   type SetStateAction,
 } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
 import { useServices } from "./runtime-context";
 import { useRequiredContext } from "./use-required-context";
 
-type SnackbarMessage = { id: string; text: string; onUndo?: () => void };
+export type SnackbarOptions = {
+  onUndo?: () => void;
+  /** Names the message's cause, so that dismissSnackbar can remove it when the cause ends. */
+  topic?: string;
+  /** Keeps the message through one navigation. By default it ends with its screen. */
+  isForNextScreen?: boolean;
+};
 
-export const SnackbarMessageContext = createContext<SnackbarMessage | null>(
-  null,
-);
+export type SnackbarMessage = SnackbarOptions & { id: string; text: string };
+
+const SnackbarMessageContext = createContext<SnackbarMessage | null>(null);
 const SnackbarSetterContext = createContext<Dispatch<
   SetStateAction<SnackbarMessage | null>
 > | null>(null);
 
-/** Holds the message above the screens, so that it survives navigation. */
 export function SnackbarProvider({ children }: PropsWithChildren) {
   const [message, setMessage] = useState<SnackbarMessage | null>(null);
+
   return (
     <SnackbarSetterContext value={setMessage}>
       <SnackbarMessageContext value={message}>
@@ -30,16 +36,25 @@ export function SnackbarProvider({ children }: PropsWithChildren) {
   );
 }
 
+export function useSnackbarMessage(): SnackbarMessage | null {
+  return use(SnackbarMessageContext);
+}
+
 export function useSnackbarSetter() {
   return useRequiredContext(SnackbarSetterContext, "SnackbarSetterContext");
 }
 
 export function useSnackbar() {
   const setMessage = useSnackbarSetter();
-  const { createId } = useServices();
-  return function showSnackbar(text: string, onUndo?: () => void) {
-    setMessage({ id: createId(), text, onUndo });
-    // iOS has no live regions.
-    if (Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
+  const { createId, screenReader } = useServices();
+
+  return {
+    showSnackbar(text: string, options?: SnackbarOptions) {
+      setMessage({ id: createId(), text, ...options });
+      screenReader.announceMessage(text);
+    },
+    dismissSnackbar(topic: string) {
+      setMessage((message) => (message?.topic === topic ? null : message));
+    },
   };
 }

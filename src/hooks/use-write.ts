@@ -3,6 +3,8 @@ import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import type { WriteThunk } from "@/store/write-path";
 import { useAppDispatch } from "./use-store";
 
+const FAILURE_TOPIC = "write-failure";
+
 /**
  * Returns runWrite, which resolves with whether the write committed and shows a failure in
  * a snackbar. A write that needs Pro opens the paywall, and runs again after a purchase.
@@ -10,17 +12,23 @@ import { useAppDispatch } from "./use-store";
 export function useWrite() {
   const dispatch = useAppDispatch();
   const requireAccess = useProGate();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar, dismissSnackbar } = useSnackbar();
 
-  return async function runWrite(write: WriteThunk): Promise<boolean> {
-    let result = await dispatch(write);
+  return async function runWrite(
+    writeThunk: WriteThunk,
+    confirmation?: string,
+  ): Promise<boolean> {
+    let result = await dispatch(writeThunk);
     if (
       !result.ok &&
       result.reason === "pro-required" &&
       (await requireAccess())
     )
-      result = await dispatch(write);
-    if (!result.ok) showSnackbar(result.message);
+      result = await dispatch(writeThunk);
+
+    if (!result.ok) showSnackbar(result.message, { topic: FAILURE_TOPIC });
+    else if (confirmation) showSnackbar(confirmation);
+    else dismissSnackbar(FAILURE_TOPIC);
     return result.ok;
   };
 }

@@ -17,11 +17,17 @@ export function compareEntries(left: Entry, right: Entry): number {
   );
 }
 
-/** Cellar order: by name, finished bottles last. */
+/** Cellar order: by name, producer and vintage, finished bottles last. */
 export function compareBottles(left: Bottle, right: Bottle): number {
   return (
     Number(left.quantity === 0) - Number(right.quantity === 0) ||
-    compareNames(left, right)
+    compareNames(left, right) ||
+    compareNames(
+      { name: left.producer ?? "" },
+      { name: right.producer ?? "" },
+    ) ||
+    (left.vintage ?? 0) - (right.vintage ?? 0) ||
+    compareDescending(right.createdAt + right.id, left.createdAt + left.id)
   );
 }
 

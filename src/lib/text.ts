@@ -1,5 +1,8 @@
-/** SQLite truncates at NUL and replaces lone surrogates, so neither is stored. */
+const INVISIBLE_TEXT_PATTERN =
+  /^[\s\p{Cc}\p{Cf}\u034f\u115f\u1160\u2800\u3164\uffa0\ufe00-\ufe0f]*$/u;
+/** SQLite truncates at NUL and replaces lone surrogates, so neither is stored. Invisible text becomes empty. */
 export function normalizeText(text: string): string {
+  if (INVISIBLE_TEXT_PATTERN.test(text)) return "";
   return text.replaceAll("\0", "").toWellFormed().normalize("NFC").trim();
 }
 
@@ -41,4 +44,19 @@ export function compareNames(
   right: { name: string },
 ): number {
   return collator.compare(left.name, right.name);
+}
+
+const MAX_QUOTED_NAME_LENGTH = 40;
+
+/** name in quotes for a message. A long one loses its middle, because similar names differ at either end. */
+export function quoteName(name: string): string {
+  const characters = Array.from(name);
+  const excessLength = characters.length - MAX_QUOTED_NAME_LENGTH;
+  if (excessLength > 0)
+    characters.splice(MAX_QUOTED_NAME_LENGTH / 2, excessLength + 1, "…");
+  return `“${characters.join("")}”`;
+}
+
+export function describeDeletion({ name }: { name: string }): string {
+  return `Deleted ${quoteName(name)}`;
 }

@@ -5,6 +5,7 @@ import { draftsSlice } from "@/store/drafts/drafts-slice";
 import { entitlementSlice } from "@/store/entitlement/entitlement-slice";
 import { entriesReducer } from "@/store/entries/entries-slice";
 import { filtersSlice } from "@/store/filters/filters-slice";
+import { journalSlice } from "@/store/journal/journal-slice";
 import { settingsSlice } from "@/store/settings/settings-slice";
 
 export const rootReducer = combineSlices(
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   settingsSlice,
   entitlementSlice,
   filtersSlice,
+  journalSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -2,8 +2,8 @@ import { StyleSheet } from "react-native";
 import { MAX_CONTENT_WIDTH, SPACING } from "./tokens";
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.38 },
   grow: { flexGrow: 1 },

@@ -21,6 +21,8 @@ const twentyWords = Array.from({ length: 20 }, (_, index) => `word ${index}`);
 describe("entry schema", () => {
   it.each([
     [{ name: " \0 " }, "Enter a name."],
+    [{ name: "\u200b" }, "Enter a name."],
+    [{ name: "\u2060 \u3164\ufe0f\u00ad" }, "Enter a name."],
     [{ name: "🍷".repeat(121) }, "Use at most 120 characters. This has 121."],
     [{ producer: "a".repeat(121) }, "at most 120"],
     [{ occasion: "a".repeat(121) }, "at most 120"],

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Dimensions, StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { fillFields, pressButtons, renderApp } from "../helpers/render-app";
 
 function listAnnouncements() {
@@ -62,4 +63,14 @@ it("keeps the form's scroll offset when the keyboard closes", () => {
     "disableScrollOnKeyboardHide",
     true,
   );
+});
+
+it("lets the last search result scroll above the keyboard", async () => {
+  useKeyboardState.mockImplementation((selectValue) =>
+    selectValue({ height: 336 }),
+  );
+  await pressButtons("Cancel", /^Search/);
+  await fillFields({ "Search tastings": "a" });
+
+  expect(screen.getByTestId("list-bottom-spacer")).toHaveStyle({ height: 336 });
 });

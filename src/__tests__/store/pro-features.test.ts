@@ -62,6 +62,18 @@ describe("cellar", () => {
     },
   );
 
+  it("keeps the vintages of one wine in order when a quantity changes", async () => {
+    for (const vintage of ["2019", "2016", "2018"])
+      await app.dispatch(
+        saveBottle(vintage, createBottleValues({ vintage, quantity: "3" })),
+      );
+    await app.dispatch(changeBottleQuantity("2016", -1));
+
+    expect(selectBottles(app.getState()).map(({ vintage }) => vintage)).toEqual(
+      [null, 2016, 2018, 2019],
+    );
+  });
+
   it("sorts by name with finished bottles last", async () => {
     for (const [name, quantity] of [
       ["Amarone", "0"],

@@ -1,5 +1,8 @@
 import { BottleListScreen } from "@/components/bottle/BottleListScreen";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectResetCount } from "@/store/journal/journal-slice";
 
 export default function CellarRoute() {
-  return <BottleListScreen />;
+  const resetCount = useAppSelector(selectResetCount);
+  return <BottleListScreen key={resetCount} />;
 }

@@ -13,7 +13,7 @@ export function BottleDetailScreen({ bottleId }: { bottleId: string }) {
   );
   const { record: bottle, deleteRecord } = useDetailRecord(
     storedBottle,
-    deleteBottle(bottleId),
+    deleteBottle,
   );
   if (!bottle) return <NotFoundScreen subject="Bottle" />;
   return (

@@ -1,10 +1,18 @@
 import { router } from "expo-router";
+import { useState } from "react";
+import { RecordList } from "@/components/layout/RecordList";
 import { ProListScreen } from "@/components/paywall/ProListScreen";
 import { useQuantityDecrement } from "@/hooks/bottle/use-quantity-decrement";
-import { useHeldOrder } from "@/hooks/bottle/use-stable-order";
+import { useStableOrder } from "@/hooks/bottle/use-stable-order";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectBottles } from "@/store/bottles/bottles-slice";
+import { filterBottles } from "@/lib/bottles";
+import type { Bottle } from "@/lib/types";
+import {
+  selectBottles,
+  selectLastAddedBottleId,
+} from "@/store/bottles/bottles-slice";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { BottleFilterBar } from "./BottleFilterBar";
 import { CellarBottleRow } from "./CellarBottleRow";
 
 const PREVIEW = {
@@ -28,15 +36,19 @@ const EMPTY_VIEW = {
 
 export function BottleListScreen() {
   const isPro = useAppSelector(selectIsPro);
-  const { orderedRecords: bottles, holdOrder } = useHeldOrder(
-    useAppSelector(selectBottles),
-  );
+  const storedBottles = useAppSelector(selectBottles);
+  const lastAddedId = useAppSelector(selectLastAddedBottleId);
+  const { orderedRecords, freezeOrder } = useStableOrder(storedBottles);
   const decrementQuantity = useQuantityDecrement();
+  const [filter, setFilter] = useState({ query: "", lastAddedId });
+  // A query typed before the latest bottle was added could hide that bottle.
+  const query = filter.lastAddedId === lastAddedId ? filter.query : "";
+  const bottles = filterBottles(orderedRecords, query);
 
-  function handleDecrement(bottleId: string) {
-    // A finished bottle moves to the end, which would put another bottle's button under the finger.
-    holdOrder();
-    void decrementQuantity(bottleId);
+  function handleDecrement(bottle: Bottle) {
+    // A finished bottle would move to the end, and the next tap would reach another bottle.
+    freezeOrder();
+    void decrementQuantity(bottle);
   }
 
   return (
@@ -48,13 +60,24 @@ export function BottleListScreen() {
       addLabel="Add bottle"
       addFirstLabel="Add your first bottle"
       onAdd={() => router.navigate("/bottles/new")}
-      records={bottles}
-      renderItem={({ item }) => (
-        <CellarBottleRow
-          bottle={item}
-          onDecrement={isPro ? handleDecrement : undefined}
-        />
-      )}
-    />
+      isEmpty={storedBottles.length === 0}
+    >
+      <BottleFilterBar
+        query={query}
+        matchingBottles={bottles}
+        onChange={(text) => setFilter({ query: text, lastAddedId })}
+      />
+      <RecordList
+        data={bottles}
+        scrollResetKey={query}
+        revealedId={lastAddedId}
+        renderItem={({ item }) => (
+          <CellarBottleRow
+            bottle={item}
+            onDecrement={isPro ? handleDecrement : undefined}
+          />
+        )}
+      />
+    </ProListScreen>
   );
 }

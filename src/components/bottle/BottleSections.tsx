@@ -58,7 +58,7 @@ export function BottleSections({ bottle }: { bottle: Bottle }) {
             isRepeatable
             mode="outlined"
             disabled={quantity === 0}
-            onPress={() => decrementQuantity(id)}
+            onPress={() => decrementQuantity(bottle)}
           >
             −1 opened
           </AppButton>

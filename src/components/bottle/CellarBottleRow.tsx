@@ -1,39 +1,49 @@
 import { router } from "expo-router";
-import { StyleSheet, View } from "react-native";
-import { AppButton } from "@/components/ui/AppButton";
+import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { AppPressable } from "@/components/ui/AppPressable";
 import { AppText, MutedText } from "@/components/ui/AppText";
 import { ListRow } from "@/components/ui/ListRow";
-import { useThemeTokens } from "@/hooks/use-theme-tokens";
+import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { joinParts } from "@/lib/text";
 import type { Bottle } from "@/lib/types";
 import { layout } from "@/styles/layout";
+import { RADIUS, SPACING } from "@/styles/tokens";
 import { QuantityBadge } from "./QuantityBadge";
 
 type CellarBottleRowProps = {
   bottle: Bottle;
   /** Omitted while the cellar is read-only. */
-  onDecrement?: (bottleId: string) => void;
+  onDecrement?: (bottle: Bottle) => void;
 };
 
 export function CellarBottleRow({ bottle, onDecrement }: CellarBottleRowProps) {
+  const styles = useStyles();
   const { colors } = useThemeTokens();
   const { id, name, category, quantity } = bottle;
+
   return (
     <ListRow
       testID="bottle-row"
       onPress={() => router.navigate(`/bottles/${id}`)}
       trailingActions={
         onDecrement && (
-          <AppButton
+          <AppPressable
             isRepeatable
+            aria-label="−1 opened"
             accessibilityHint={name}
             disabled={quantity === 0}
-            onPress={() => onDecrement(id)}
+            onPress={() => onDecrement(bottle)}
+            style={[styles.decrementButton, quantity === 0 && layout.disabled]}
           >
-            −1 opened
-          </AppButton>
+            <AppText variant="titleMedium" style={styles.decrementLabel}>
+              −1
+            </AppText>
+            <AppText variant="labelSmall" style={styles.decrementLabel}>
+              opened
+            </AppText>
+          </AppPressable>
         )
       }
     >
@@ -43,10 +53,8 @@ export function CellarBottleRow({ bottle, onDecrement }: CellarBottleRowProps) {
         color={quantity === 0 ? colors.outline : colors.primary}
       />
       <View style={styles.lines}>
-        <AppText variant="titleMedium" numberOfLines={1}>
-          {name}
-        </AppText>
-        <MutedText numberOfLines={1}>
+        <AppText variant="titleMedium">{name}</AppText>
+        <MutedText numberOfLines={2}>
           {joinParts([bottle.vintage, bottle.producer]) ||
             CATEGORY_LABELS[category]}
         </MutedText>
@@ -61,4 +69,17 @@ export function CellarBottleRow({ bottle, onDecrement }: CellarBottleRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ lines: { flex: 1, gap: 3 } });
+const useStyles = createStylesHook((colors) => ({
+  lines: { flex: 1, gap: 3 },
+  // No wider than the add button's column, which the snackbar leaves free.
+  decrementButton: {
+    minWidth: 64,
+    alignItems: "center",
+    marginRight: SPACING.xs,
+    padding: SPACING.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+    borderColor: colors.outline,
+  },
+  decrementLabel: { color: colors.primary, userSelect: "none" },
+}));

@@ -1,5 +1,5 @@
 import { TextBadge } from "@/components/ui/TextBadge";
-import { formatCount } from "@/lib/text";
+import { formatQuantity } from "@/lib/bottles";
 
 export function QuantityBadge({
   quantity,
@@ -8,10 +8,5 @@ export function QuantityBadge({
   quantity: number;
   isSmall?: boolean;
 }) {
-  return (
-    <TextBadge
-      isSmall={isSmall}
-      label={quantity === 0 ? "Finished" : formatCount(quantity, "bottle")}
-    />
-  );
+  return <TextBadge isSmall={isSmall} label={formatQuantity(quantity)} />;
 }

@@ -4,11 +4,14 @@ import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { RecordList } from "@/components/layout/RecordList";
 import { ProDetailScreen } from "@/components/paywall/ProDetailScreen";
 import { AppIconButton } from "@/components/ui/AppIconButton";
+import { AppText } from "@/components/ui/AppText";
 import { EmptyListView } from "@/components/ui/EmptyListView";
 import { useSnackbar } from "@/contexts/snackbar-context";
 import { useDetailRecord } from "@/hooks/use-detail-record";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
+import { quoteName } from "@/lib/text";
+import type { Entry } from "@/lib/types";
 import {
   deleteCollection,
   setMembership,
@@ -18,6 +21,7 @@ import {
   selectCollectionEntries,
 } from "@/store/collections/collections-slice";
 import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { layout } from "@/styles/layout";
 import { CollectionNameDialog } from "./CollectionNameDialog";
 
 export function CollectionDetailScreen({
@@ -31,28 +35,27 @@ export function CollectionDetailScreen({
   );
   const { record: collection, deleteRecord } = useDetailRecord(
     storedCollection,
-    deleteCollection(collectionId),
+    deleteCollection,
   );
   const entries = useAppSelector((state) =>
     selectCollectionEntries(state, collection),
   );
   const runWrite = useWrite();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const [isRenaming, setIsRenaming] = useState(false);
   if (!collection) return <NotFoundScreen subject="Collection" />;
 
-  async function removeMember(entryId: string) {
+  async function removeMember({ id: entryId, name }: Entry) {
     const member = { collectionId, entryId };
     if (!(await runWrite(setMembership(member, false)))) return;
-    showSnackbar(
-      "Removed from collection",
-      () => void runWrite(setMembership(member, true)),
-    );
+    showSnackbar(`Removed ${quoteName(name)}`, {
+      onUndo: () => void runWrite(setMembership(member, true)),
+    });
   }
 
   return (
     <ProDetailScreen
-      title={collection.name}
+      title="Collection"
       editLabel="Rename"
       onEdit={() => setIsRenaming(true)}
       deleteTitle="Delete this collection?"
@@ -61,6 +64,16 @@ export function CollectionDetailScreen({
     >
       <RecordList
         data={entries}
+        ListHeaderComponent={
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="headlineSmall"
+            style={layout.screenContent}
+          >
+            {collection.name}
+          </AppText>
+        }
         ListEmptyComponent={
           <EmptyListView
             icon="bookmark-outline"
@@ -76,7 +89,7 @@ export function CollectionDetailScreen({
                 <AppIconButton
                   icon="bookmark-remove-outline"
                   label={`Remove ${item.name} from collection`}
-                  onPress={() => removeMember(item.id)}
+                  onPress={() => removeMember(item)}
                 />
               )
             }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
+import { RecordList } from "@/components/layout/RecordList";
 import { ProListScreen } from "@/components/paywall/ProListScreen";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { useAppSelector } from "@/hooks/use-store";
@@ -40,17 +41,21 @@ export function CollectionListScreen() {
         addLabel="New collection"
         addFirstLabel="Start your first collection"
         onAdd={() => setIsCreating(true)}
-        records={collections}
-        renderItem={({ item }) => (
-          <LabeledRow
-            icon="bookmark-outline"
-            title={item.name}
-            description={formatCount(item.entryIds.length, "tasting")}
-            trailingIcon="chevron-right"
-            onPress={() => router.navigate(`/collections/${item.id}`)}
-          />
-        )}
-      />
+        isEmpty={collections.length === 0}
+      >
+        <RecordList
+          data={collections}
+          renderItem={({ item }) => (
+            <LabeledRow
+              icon="bookmark-outline"
+              title={item.name}
+              description={formatCount(item.entryIds.length, "tasting")}
+              trailingIcon="chevron-right"
+              onPress={() => router.navigate(`/collections/${item.id}`)}
+            />
+          )}
+        />
+      </ProListScreen>
       {isCreating && (
         <CollectionNameDialog onClose={() => setIsCreating(false)} />
       )}

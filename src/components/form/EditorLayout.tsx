@@ -26,7 +26,7 @@ export function EditorLayout({
     <ScreenLayout
       title={title}
       actions={<AppButton onPress={navigateBack}>Cancel</AppButton>}
-      toolbar={toolbar}
+      isForm
       footer={
         <>
           {secondaryButton && (
@@ -44,6 +44,7 @@ export function EditorLayout({
       }
     >
       {children}
+      {toolbar}
     </ScreenLayout>
   );
 }

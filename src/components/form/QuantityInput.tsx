@@ -14,8 +14,8 @@ type QuantityInputProps = {
 };
 
 export function QuantityInput({ value, error, onChange }: QuantityInputProps) {
-  function changeQuantity(change: 1 | -1) {
-    onChange(String(stepQuantity(Number.parseInt(value, 10) || 0, change)));
+  function changeQuantity(delta: 1 | -1) {
+    onChange(String(stepQuantity(Number.parseInt(value, 10) || 0, delta)));
   }
 
   return (

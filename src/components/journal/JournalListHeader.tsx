@@ -27,7 +27,7 @@ export function JournalListHeader() {
           message="Done exploring?"
           action={{
             label: "Remove examples",
-            onPress: () => runWrite(removeExamples()),
+            onPress: () => runWrite(removeExamples(), "Examples removed"),
           }}
         />
       )}

@@ -9,6 +9,7 @@ import { AppButton } from "@/components/ui/AppButton";
 import { useEntryNavigation } from "@/hooks/entry/use-entry-navigation";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
+import { describeDeletion } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import { deleteEntry } from "@/store/entries/entry-thunks";
 import {
@@ -60,7 +61,12 @@ export function JournalScreen() {
       {entryToDelete && (
         <DeleteEntryDialog
           entry={entryToDelete}
-          onConfirm={() => runWrite(deleteEntry(entryToDelete.id))}
+          onConfirm={() =>
+            runWrite(
+              deleteEntry(entryToDelete.id),
+              describeDeletion(entryToDelete),
+            )
+          }
           onClose={() => setEntryToDelete(null)}
         />
       )}

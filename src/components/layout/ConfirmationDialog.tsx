@@ -1,9 +1,8 @@
-import { ScrollView } from "react-native";
 import { AppButton } from "@/components/ui/AppButton";
-import { MutedText } from "@/components/ui/AppText";
 import { useServices } from "@/contexts/runtime-context";
 import { AppDialog } from "./AppDialog";
 import { DialogButtons } from "./DialogButtons";
+import { DialogMessage } from "./DialogMessage";
 
 type ConfirmationDialogProps = {
   title: string;
@@ -29,8 +28,8 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps) {
   const { playHaptic } = useServices();
 
-  function chooseAction(action: () => void) {
-    action();
+  function chooseAction(onChoose: () => void) {
+    onChoose();
     onClose();
   }
 
@@ -41,9 +40,7 @@ export function ConfirmationDialog({
 
   return (
     <AppDialog title={title} onDismiss={onClose}>
-      <ScrollView>
-        <MutedText>{message}</MutedText>
-      </ScrollView>
+      <DialogMessage text={message} />
       <DialogButtons>
         <AppButton onPress={onClose}>{dismissLabel}</AppButton>
         {alternative && (

@@ -5,7 +5,8 @@ import {
 } from "@shopify/flash-list";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 // The last row scrolls clear of the add button.
 const BOTTOM_PADDING = 88;
@@ -15,27 +16,50 @@ const VISIBLE_POSITION = { disabled: true };
 type RecordListProps<Item> = FlashListProps<Item> & {
   /** The list scrolls to the top when this changes. */
   scrollResetKey?: unknown;
+  /** The list scrolls to this record when the id changes. */
+  revealedId?: string | null;
 };
 
 function getRecordId({ id }: { id: string }) {
   return id;
 }
 
+function BottomSpacer() {
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  return (
+    <View
+      testID="list-bottom-spacer"
+      style={{ height: Math.max(BOTTOM_PADDING, keyboardHeight) }}
+    />
+  );
+}
+
 export function RecordList<Item extends { id: string }>({
   scrollResetKey,
+  revealedId,
   ...props
 }: RecordListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-
   const appliedKeyRef = useRef(scrollResetKey);
+  const appliedIdRef = useRef(revealedId);
+  const revealedIndex =
+    revealedId && props.data
+      ? props.data.findIndex(({ id }) => id === revealedId)
+      : -1;
 
-  // A list on a hidden screen ignores scroll commands, so the reset waits for focus.
+  // A list on a hidden screen ignores scroll commands, so they wait for focus.
   useFocusEffect(
     useCallback(() => {
-      if (appliedKeyRef.current === scrollResetKey) return;
+      if (appliedIdRef.current !== revealedId && revealedIndex >= 0)
+        void listRef.current?.scrollToIndex({
+          index: revealedIndex,
+          viewPosition: 0.5,
+        });
+      else if (appliedKeyRef.current !== scrollResetKey)
+        listRef.current?.scrollToTop({ animated: false });
       appliedKeyRef.current = scrollResetKey;
-      listRef.current?.scrollToTop({ animated: false });
-    }, [scrollResetKey]),
+      appliedIdRef.current = revealedId;
+    }, [revealedId, revealedIndex, scrollResetKey]),
   );
 
   return (
@@ -44,12 +68,8 @@ export function RecordList<Item extends { id: string }>({
       keyExtractor={getRecordId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={VISIBLE_POSITION}
-      contentContainerStyle={styles.content}
+      ListFooterComponent={BottomSpacer}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingBottom: BOTTOM_PADDING },
-});

@@ -12,12 +12,14 @@ export type ScreenAppbarProps = {
   title: string;
   hasBackButton?: boolean;
   actions?: ReactNode;
+  titleOverlay?: ReactNode;
 };
 
 export function ScreenAppbar({
   title,
   hasBackButton,
   actions,
+  titleOverlay,
 }: ScreenAppbarProps) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -31,15 +33,20 @@ export function ScreenAppbar({
             onPress={navigateBack}
           />
         )}
-        <AppText
-          role="heading"
-          variant="titleLarge"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={[styles.title, !hasBackButton && styles.leadingTitle]}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleArea}>
+          <AppText
+            role="heading"
+            variant="titleLarge"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={[styles.title, !hasBackButton && styles.leadingTitle]}
+          >
+            {title}
+          </AppText>
+          {titleOverlay && (
+            <View style={styles.titleOverlay}>{titleOverlay}</View>
+          )}
+        </View>
         {actions}
       </View>
     </View>
@@ -48,6 +55,7 @@ export function ScreenAppbar({
 
 const useStyles = createStylesHook((colors) => ({
   bar: {
+    zIndex: 1,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
@@ -58,6 +66,14 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: "center",
     padding: SPACING.xs,
   },
-  title: { flex: 1, paddingHorizontal: SPACING.xs },
+  titleArea: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+  titleOverlay: {
+    position: "absolute",
+    top: 0,
+    left: SPACING.xs,
+    right: 0,
+    pointerEvents: "box-none",
+  },
+  title: { paddingHorizontal: SPACING.xs },
   leadingTitle: { paddingLeft: SPACING.md },
 }));

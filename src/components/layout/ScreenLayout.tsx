@@ -9,33 +9,35 @@ import { SPACING } from "@/styles/tokens";
 import { ScreenAppbar, type ScreenAppbarProps } from "./ScreenAppbar";
 import { SnackbarHost } from "./SnackbarHost";
 
-type ScreenLayoutProps = Partial<ScreenAppbarProps> & {
+const ADD_BUTTON_SIZE = 56;
+
+type ScreenLayoutProps = Partial<Omit<ScreenAppbarProps, "titleOverlay">> & {
   children: ReactNode;
   /** The tab bar already covers the bottom safe area. */
   isTab?: boolean;
+  /** Shows the snackbar over the title, because anywhere else it would cover a field. */
+  isForm?: boolean;
   addAction?: { label: string; onPress: () => void };
-  /** A bar between the content and the footer, which the keyboard may cover. */
-  toolbar?: ReactNode;
   /** Buttons that stay above the keyboard. */
   footer?: ReactNode;
 };
 
-/** Appbar, centered content column, add button, snackbar and footer, none covering another's controls. */
+/** Appbar, centered content column, add button, snackbar and footer. The snackbar moves none of them. */
 export function ScreenLayout({
   title,
   hasBackButton,
   actions,
   children,
   isTab,
+  isForm,
   addAction,
-  toolbar,
   footer,
 }: ScreenLayoutProps) {
   const styles = useStyles();
   const { colors } = useThemeTokens();
   const insets = useSafeAreaInsets();
   const bottomInset = isTab ? 0 : insets.bottom;
-  const keyboardOffset = { opened: bottomInset };
+
   return (
     <View
       style={[
@@ -51,30 +53,30 @@ export function ScreenLayout({
           title={title}
           hasBackButton={hasBackButton}
           actions={actions}
+          titleOverlay={isForm && <SnackbarHost />}
         />
       )}
       <View style={[layout.fill, layout.column]}>
         {children}
-        <KeyboardStickyView
-          enabled={Boolean(footer)}
-          offset={keyboardOffset}
-          style={styles.overlay}
-        >
-          {addAction && (
-            <AppIconButton
-              icon="plus"
-              iconColor={colors.onPrimary}
-              style={styles.addButton}
-              {...addAction}
-            />
-          )}
-          <SnackbarHost />
-        </KeyboardStickyView>
+        {!isForm && (
+          <View
+            style={[styles.snackbarArea, addAction && styles.besideAddButton]}
+          >
+            <SnackbarHost />
+          </View>
+        )}
+        {addAction && (
+          <AppIconButton
+            icon="plus"
+            iconColor={colors.onPrimary}
+            style={styles.addButton}
+            {...addAction}
+          />
+        )}
       </View>
-      {toolbar && <View style={layout.column}>{toolbar}</View>}
       {footer && (
         <KeyboardStickyView
-          offset={keyboardOffset}
+          offset={{ opened: bottomInset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
           <View style={[layout.column, styles.footerContent]}>{footer}</View>
@@ -86,22 +88,22 @@ export function ScreenLayout({
 
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  overlay: {
+  snackbarArea: {
     position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
+    left: SPACING.sm,
+    right: SPACING.sm,
+    bottom: SPACING.sm,
     pointerEvents: "box-none",
   },
+  besideAddButton: { right: ADD_BUTTON_SIZE + 2 * SPACING.lg, bottom: 22 },
   addButton: {
-    width: 56,
-    height: 56,
+    position: "absolute",
+    right: SPACING.lg,
+    bottom: SPACING.lg,
+    width: ADD_BUTTON_SIZE,
+    height: ADD_BUTTON_SIZE,
     borderRadius: SPACING.lg,
-    boxShadow: [
-      { offsetX: 0, offsetY: 2, blurRadius: 6, color: colors.backdrop },
-    ],
-    alignSelf: "flex-end",
-    margin: SPACING.lg,
+    boxShadow: `0 2px 6px ${colors.backdrop}`,
     backgroundColor: colors.primary,
   },
   footer: {

@@ -1,63 +1,103 @@
-import { useFocusEffect, useIsFocused } from "expo-router";
-import { use, useCallback } from "react";
-import { StyleSheet, View } from "react-native";
-import { Snackbar } from "react-native-paper";
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
+import { View } from "react-native";
+import { AppPressable } from "@/components/ui/AppPressable";
+import { AppText } from "@/components/ui/AppText";
 import {
-  SnackbarMessageContext,
+  useSnackbarMessage,
   useSnackbarSetter,
+  type SnackbarMessage,
 } from "@/contexts/snackbar-context";
-import { MIN_TOUCH_SIZE, RADIUS } from "@/styles/tokens";
+import { createStylesHook } from "@/hooks/use-theme-tokens";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/styles/tokens";
 
-const MIN_DURATION_MS = 2_500;
+const MIN_DURATION_MS = 3_000;
+const UNDO_DURATION_MS = 7_000;
 const READING_MS_PER_CHARACTER = 70;
 
-/** Shows the current message while its screen is focused. */
-export function SnackbarHost() {
-  const message = use(SnackbarMessageContext);
-  const setMessage = useSnackbarSetter();
-  const isFocused = useIsFocused();
-
-  // An Undo acts on the screen that offered it, so it does not follow the user to another.
-  useFocusEffect(
-    useCallback(
-      () => () => setMessage((current) => (current?.onUndo ? null : current)),
-      [setMessage],
-    ),
+function getDurationMs({ text, onUndo }: SnackbarMessage): number {
+  return Math.max(
+    onUndo ? UNDO_DURATION_MS : MIN_DURATION_MS,
+    text.length * READING_MS_PER_CHARACTER,
   );
+}
 
-  if (!message || !isFocused) return null;
-  const { id, text, onUndo } = message;
+function SnackbarView({ message }: { message: SnackbarMessage }) {
+  const styles = useStyles();
+  const setMessage = useSnackbarSetter();
+  const { text, onUndo } = message;
+
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      () => setMessage(null),
+      getDurationMs(message),
+    );
+    return () => clearTimeout(timeoutId);
+  }, [message, setMessage]);
+
+  function handleUndo() {
+    setMessage(null);
+    onUndo?.();
+  }
+
   return (
-    <View style={styles.host}>
-      <Snackbar
-        key={id}
-        visible
-        role="alert"
-        duration={
-          onUndo
-            ? Snackbar.DURATION_MEDIUM
-            : Math.max(MIN_DURATION_MS, text.length * READING_MS_PER_CHARACTER)
-        }
-        action={
-          onUndo && {
-            label: "Undo",
-            onPress: onUndo,
-            contentStyle: styles.action,
-          }
-        }
-        onDismiss={() => setMessage(null)}
-        wrapperStyle={styles.wrapper}
-        style={styles.snackbar}
-      >
+    <View style={styles.snackbar}>
+      <AppText role="alert" maxFontSizeMultiplier={1.5} style={styles.text}>
         {text}
-      </Snackbar>
+      </AppText>
+      {onUndo && (
+        <AppPressable onPress={handleUndo} style={styles.undoButton}>
+          <AppText variant="labelLarge" style={styles.undoLabel}>
+            Undo
+          </AppText>
+        </AppPressable>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  host: { pointerEvents: "box-none" },
-  wrapper: { position: "relative", paddingBottom: 0 },
-  snackbar: { borderRadius: RADIUS.badge },
-  action: { minHeight: MIN_TOUCH_SIZE },
-});
+/** Shows the current message while its screen is focused. */
+export function SnackbarHost() {
+  const message = useSnackbarMessage();
+  const setMessage = useSnackbarSetter();
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused) return;
+    return () =>
+      setMessage((latestMessage) =>
+        latestMessage?.isForNextScreen
+          ? { ...latestMessage, isForNextScreen: false }
+          : null,
+      );
+  }, [isFocused, setMessage]);
+
+  return (
+    message && isFocused && <SnackbarView key={message.id} message={message} />
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  snackbar: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: RADIUS.badge,
+    backgroundColor: colors.inverseSurface,
+    pointerEvents: "box-none",
+  },
+  text: {
+    flex: 1,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    lineHeight: 18,
+    color: colors.inverseOnSurface,
+    pointerEvents: "none",
+  },
+  undoButton: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.md,
+  },
+  undoLabel: { color: colors.inversePrimary },
+}));

@@ -1,5 +1,5 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactNode } from "react";
+import { useEffect, useRef, type ReactNode, type RefObject } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, {
   type SwipeableMethods,
@@ -16,7 +16,16 @@ type SwipeableRowProps = {
   renderRow: (isSwiped: boolean) => ReactNode;
 };
 
-/** A list row that reveals Edit and Delete when swiped left. */
+type SwipeableRef = RefObject<SwipeableMethods | null>;
+
+let openRowRef: SwipeableRef | undefined;
+
+function replaceOpenRow(rowRef: SwipeableRef) {
+  if (openRowRef !== rowRef) openRowRef?.current?.close();
+  openRowRef = rowRef;
+}
+
+/** A list row that reveals Edit and Delete when swiped left. One row is open at a time. */
 export function SwipeableRow({
   record,
   onEdit,
@@ -30,16 +39,21 @@ export function SwipeableRow({
   // FlashList reuses this component for other records.
   useEffect(() => swipeableRef.current?.reset(), [record.id]);
 
-  function runAction(action: () => void) {
+  function handleOpenStart() {
+    replaceOpenRow(swipeableRef);
+    setIsSwiped(true);
+  }
+
+  function runAction(onPress: () => void) {
     swipeableRef.current?.close();
-    action();
+    onPress();
   }
 
   return (
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableOpenStartDrag={handleOpenStart}
       onSwipeableClose={() => setIsSwiped(false)}
       renderRightActions={() => (
         <View style={styles.actions}>

@@ -1,38 +1,49 @@
 import { useState } from "react";
 import { AppButton } from "@/components/ui/AppButton";
-import { MutedText } from "@/components/ui/AppText";
+import { BusyIndicator } from "@/components/ui/BusyIndicator";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
+import type { WriteResult } from "@/store/write-result";
 import { AppDialog } from "./AppDialog";
 import { DialogButtons } from "./DialogButtons";
+import { DialogMessage } from "./DialogMessage";
 
-type PromptFormProps = Pick<TextFieldProps, "label" | "autoCapitalize"> & {
+type TextPromptDialogProps = Pick<
+  TextFieldProps,
+  "label" | "autoCapitalize"
+> & {
+  title: string;
   message?: string;
   initialText?: string;
   submitLabel: string;
+  /** Shown with a spinner while onSubmit runs. */
+  progressLabel?: string;
   isDestructive?: boolean;
   canSubmit?: (text: string) => boolean;
   /** The dialog closes on success; a failure's message shows under the field. */
-  onSubmit: (
-    text: string,
-  ) => Promise<{ ok: true } | { ok: false; message: string }>;
+  onSubmit: (text: string) => Promise<WriteResult>;
   onClose: () => void;
 };
+
+type PromptFormProps = Omit<TextPromptDialogProps, "title"> &
+  ReturnType<typeof useExclusiveTask>;
 
 // The text is state inside the Portal, whose children receive new props one commit late.
 function PromptForm({
   message,
   initialText = "",
   submitLabel,
+  progressLabel,
   isDestructive,
   canSubmit,
   onSubmit,
   onClose,
+  isRunning,
+  runTask,
   ...fieldProps
 }: PromptFormProps) {
   const [text, setText] = useState(initialText);
   const [failure, setFailure] = useState<{ text: string; message: string }>();
-  const { isRunning, runTask } = useExclusiveTask();
   const isSubmittable = canSubmit?.(text) ?? true;
 
   function submitText() {
@@ -46,7 +57,7 @@ function PromptForm({
 
   return (
     <>
-      {message !== undefined && <MutedText>{message}</MutedText>}
+      {message !== undefined && <DialogMessage text={message} />}
       <TextField
         {...fieldProps}
         autoFocus
@@ -57,8 +68,13 @@ function PromptForm({
         onChangeText={setText}
         onSubmitEditing={submitText}
       />
+      {isRunning && progressLabel !== undefined && (
+        <BusyIndicator label={progressLabel} />
+      )}
       <DialogButtons>
-        <AppButton onPress={onClose}>Cancel</AppButton>
+        <AppButton disabled={isRunning} onPress={onClose}>
+          Cancel
+        </AppButton>
         <AppButton
           isDestructive={isDestructive}
           disabled={isRunning || !isSubmittable}
@@ -71,13 +87,17 @@ function PromptForm({
   );
 }
 
-export function TextPromptDialog({
-  title,
-  ...props
-}: PromptFormProps & { title: string }) {
+/** It cannot be dismissed while onSubmit runs, because that would not stop the write. */
+export function TextPromptDialog({ title, ...props }: TextPromptDialogProps) {
+  const task = useExclusiveTask();
+
   return (
-    <AppDialog title={title} hasTextField onDismiss={props.onClose}>
-      <PromptForm {...props} />
+    <AppDialog
+      title={title}
+      hasTextField
+      onDismiss={task.isRunning ? undefined : props.onClose}
+    >
+      <PromptForm {...props} {...task} />
     </AppDialog>
   );
 }

@@ -1,6 +1,5 @@
-import type { ListRenderItem } from "@shopify/flash-list";
-import type { ComponentProps } from "react";
-import { RecordList } from "@/components/layout/RecordList";
+import type { ComponentProps, ReactNode } from "react";
+import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { EmptyListView } from "@/components/ui/EmptyListView";
 import { useAppSelector } from "@/hooks/use-store";
@@ -8,7 +7,7 @@ import { selectIsPro } from "@/store/entitlement/entitlement-slice";
 import { FreeTierBanner } from "./FreeTierBanner";
 import { LockedPreview } from "./LockedPreview";
 
-type ProListScreenProps<Item> = {
+type ProListScreenProps = {
   title: string;
   isTab?: boolean;
   preview: ComponentProps<typeof LockedPreview>;
@@ -16,12 +15,12 @@ type ProListScreenProps<Item> = {
   addLabel: string;
   addFirstLabel: string;
   onAdd: () => void;
-  records: Item[];
-  renderItem: ListRenderItem<Item>;
+  isEmpty: boolean;
+  children: ReactNode;
 };
 
 /** A Pro feature's list. Without Pro it is read-only, or a locked preview when it has no records. */
-export function ProListScreen<Item extends { id: string }>({
+export function ProListScreen({
   title,
   isTab,
   preview,
@@ -29,9 +28,9 @@ export function ProListScreen<Item extends { id: string }>({
   addLabel,
   addFirstLabel,
   onAdd,
-  records,
-  renderItem,
-}: ProListScreenProps<Item>) {
+  isEmpty,
+  children,
+}: ProListScreenProps) {
   const isPro = useAppSelector(selectIsPro);
   return (
     <ScreenLayout
@@ -40,21 +39,21 @@ export function ProListScreen<Item extends { id: string }>({
       hasBackButton={!isTab}
       addAction={isPro ? { label: addLabel, onPress: onAdd } : undefined}
     >
-      {!isPro && records.length === 0 ? (
+      {!isPro && isEmpty ? (
         <LockedPreview {...preview} />
       ) : (
         <>
           <FreeTierBanner />
-          <RecordList
-            data={records}
-            renderItem={renderItem}
-            ListEmptyComponent={
+          {isEmpty ? (
+            <ContentScrollView>
               <EmptyListView
                 {...emptyView}
                 action={{ label: addFirstLabel, onPress: onAdd }}
               />
-            }
-          />
+            </ContentScrollView>
+          ) : (
+            children
+          )}
         </>
       )}
     </ScreenLayout>

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { useSnackbar } from "@/contexts/snackbar-context";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { selectHasExamples } from "@/store/entries/entries-slice";
@@ -27,14 +26,9 @@ const EXAMPLE_ACTIONS = {
 export function DataSection() {
   const hasExamples = useAppSelector(selectHasExamples);
   const runWrite = useWrite();
-  const showSnackbar = useSnackbar();
+
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const exampleAction = EXAMPLE_ACTIONS[hasExamples ? "remove" : "load"];
-
-  async function runExampleAction() {
-    if (await runWrite(exampleAction.createWrite()))
-      showSnackbar(exampleAction.confirmation);
-  }
 
   return (
     <SectionCard title="Your data" isList>
@@ -42,7 +36,9 @@ export function DataSection() {
       <LabeledRow
         icon={exampleAction.icon}
         title={exampleAction.title}
-        onPress={runExampleAction}
+        onPress={() =>
+          runWrite(exampleAction.createWrite(), exampleAction.confirmation)
+        }
       />
       <LabeledRow
         icon="trash-can-outline"

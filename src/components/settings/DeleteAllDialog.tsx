@@ -12,7 +12,7 @@ const CONFIRMATION_WORD = "DELETE";
 export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
   const dispatch = useAppDispatch();
   const { playHaptic } = useServices();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar } = useSnackbar();
 
   async function submitDeletion() {
     const result = await dispatch(deleteAllData());
@@ -31,6 +31,7 @@ export function DeleteAllDialog({ onClose }: { onClose: () => void }) {
       label={`Type ${CONFIRMATION_WORD} to confirm`}
       autoCapitalize="characters"
       submitLabel="Delete"
+      progressLabel="Deleting"
       isDestructive
       canSubmit={(text) => text.trim() === CONFIRMATION_WORD}
       onSubmit={submitDeletion}

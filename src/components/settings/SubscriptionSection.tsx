@@ -20,7 +20,7 @@ export function SubscriptionSection() {
   const proStatus = useAppSelector(selectProStatus);
   const ownEntryCount = useAppSelector(selectOwnEntryCount);
   const requireAccess = useProGate();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const { isRunning, runTask } = useExclusiveTask();
 
   function startRestore() {

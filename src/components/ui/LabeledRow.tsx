@@ -34,14 +34,11 @@ export function LabeledRow({
       <View style={layout.fill}>
         <AppText
           variant="bodyLarge"
-          numberOfLines={2}
           style={isDestructive && { color: colors.error }}
         >
           {title}
         </AppText>
-        {Boolean(description) && (
-          <MutedText numberOfLines={2}>{description}</MutedText>
-        )}
+        {Boolean(description) && <MutedText>{description}</MutedText>}
       </View>
       {trailingIcon !== undefined && (
         <AppIcon

@@ -1,30 +1,26 @@
-import { useEffect, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState } from "react";
 
-const HOLD_DURATION_MS = 1_200;
+/** After freezeOrder, the records keep their indices until the screen loses focus. */
+export function useStableOrder<Item extends { id: string }>(records: Item[]) {
+  const [frozenIndices, setFrozenIndices] = useState<Map<
+    string,
+    number
+  > | null>(null);
+  useFocusEffect(useCallback(() => () => setFrozenIndices(null), []));
+  const getFrozenIndex = ({ id }: Item) =>
+    frozenIndices?.get(id) ?? records.length;
 
-/** holdOrder keeps records in their current order for a moment, so that repeated taps reach the same row. */
-export function useHeldOrder<Item extends { id: string }>(records: Item[]) {
-  const [heldIndices, setHeldIndices] = useState<Map<string, number> | null>(
-    null,
-  );
-
-  useEffect(() => {
-    if (!heldIndices) return;
-    const timeoutId = setTimeout(() => setHeldIndices(null), HOLD_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [heldIndices]);
-
-  const getHeldIndex = ({ id }: Item) => heldIndices?.get(id) ?? records.length;
   return {
-    orderedRecords: heldIndices
+    orderedRecords: frozenIndices
       ? [...records].sort(
-          (left, right) => getHeldIndex(left) - getHeldIndex(right),
+          (left, right) => getFrozenIndex(left) - getFrozenIndex(right),
         )
       : records,
-    holdOrder: () =>
-      setHeldIndices(
+    freezeOrder: () =>
+      setFrozenIndices(
         (indices) =>
-          new Map(indices ?? records.map(({ id }, index) => [id, index])),
+          indices ?? new Map(records.map(({ id }, index) => [id, index])),
       ),
   };
 }

@@ -18,7 +18,7 @@ export function useDraftAutosave(
   isEnabled: boolean,
 ): void {
   const dispatch = useAppDispatch();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const isFailingRef = useRef(false);
   const formStore = form.store;
 

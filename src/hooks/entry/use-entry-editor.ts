@@ -32,7 +32,7 @@ export function useEntryEditor(session: EditorSession) {
   const store = useAppStore();
   const { createId } = useServices();
   const requireAccess = useProGate();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const runWrite = useWrite();
   const [unconfirmedDestination, setUnconfirmedDestination] =
     useState<SaveDestination | null>(null);
@@ -58,6 +58,7 @@ export function useEntryEditor(session: EditorSession) {
       selectIsPro(state)
         ? "Saved"
         : `Saved · ${formatEntryUsage(selectOwnEntryCount(state))}`,
+      { isForNextScreen: true },
     );
     if (!canAddEntry) return openDetail();
     router.replace({

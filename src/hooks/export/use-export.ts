@@ -15,7 +15,7 @@ export function useExport() {
   const dispatch = useAppDispatch();
   const { fileSharing, reportError } = useServices();
   const requireAccess = useProGate();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const { runTask } = useExclusiveTask();
   const [state, setState] = useState<ExportState>({ status: "idle" });
   const [isSharing, setIsSharing] = useState(false);

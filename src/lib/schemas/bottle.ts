@@ -51,7 +51,7 @@ export function createBottleFormValues(
   };
 }
 
-/** quantity + change, kept within 0..MAX_QUANTITY. */
-export function stepQuantity(quantity: number, change: 1 | -1): number {
-  return Math.min(MAX_QUANTITY, Math.max(0, quantity + change));
+/** quantity + delta, kept within 0..MAX_QUANTITY. */
+export function stepQuantity(quantity: number, delta: number): number {
+  return Math.min(MAX_QUANTITY, Math.max(0, quantity + delta));
 }

@@ -34,7 +34,7 @@ export function saveBottle(
 /** Relative to the stored quantity, so each of several rapid calls counts; it stops at 0. */
 export function changeBottleQuantity(
   bottleId: string,
-  change: 1 | -1,
+  delta: number,
 ): WriteThunk {
   return createProWrite(async ({ transaction, state }) => {
     const storedBottle = requireRecord(
@@ -43,7 +43,7 @@ export function changeBottleQuantity(
     );
     const bottle = {
       ...storedBottle,
-      quantity: stepQuantity(storedBottle.quantity, change),
+      quantity: stepQuantity(storedBottle.quantity, delta),
     };
     await repository.upsertBottle(transaction, bottle);
     return bottleSaved(bottle);

@@ -12,10 +12,12 @@ const adapter = createEntityAdapter<Bottle>({ sortComparer: compareBottles });
 
 export const bottlesSlice = createSlice({
   name: "bottles",
-  initialState: adapter.getInitialState(),
+  initialState: adapter.getInitialState({ lastAddedId: null as string | null }),
   reducers: {
-    bottleSaved: (state, { payload }: PayloadAction<Bottle>) =>
-      adapter.setOne(state, payload),
+    bottleSaved(state, { payload }: PayloadAction<Bottle>) {
+      if (!findEntity(state, payload.id)) state.lastAddedId = payload.id;
+      adapter.setOne(state, payload);
+    },
   },
   extraReducers: (builder) =>
     builder
@@ -29,8 +31,10 @@ export const bottlesSlice = createSlice({
   selectors: {
     selectBottles: adapter.getSelectors().selectAll,
     selectBottleById: findEntity<Bottle>,
+    selectLastAddedBottleId: ({ lastAddedId }) => lastAddedId,
   },
 });
 
 export const { bottleSaved } = bottlesSlice.actions;
-export const { selectBottles, selectBottleById } = bottlesSlice.selectors;
+export const { selectBottles, selectBottleById, selectLastAddedBottleId } =
+  bottlesSlice.selectors;

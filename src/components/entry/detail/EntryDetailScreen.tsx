@@ -16,7 +16,7 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
   );
   const { record: entry, deleteRecord } = useDetailRecord(
     storedEntry,
-    deleteEntry(entryId),
+    deleteEntry,
   );
   const { openNewEntry, openEntryEditor } = useEntryNavigation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);

@@ -18,7 +18,7 @@ import { FlightItemCard } from "./FlightItemCard";
 
 export function FlightFields({ form }: { form: EntryForm }) {
   const { createId, playHaptic } = useServices();
-  const showSnackbar = useSnackbar();
+  const { showSnackbar } = useSnackbar();
   const itemIds = useFormSelector(form, ({ flightItems }) =>
     flightItems.map(({ id }) => id),
   );
@@ -39,11 +39,12 @@ export function FlightFields({ form }: { form: EntryForm }) {
     playHaptic("delete");
     setAddedItemId(null);
     form.setFieldValue("flightItems", (items) => items.toSpliced(index, 1));
-    showSnackbar(`Removed ${getGlassName(index)}`, () =>
-      form.setFieldValue("flightItems", (items) =>
-        items.toSpliced(index, 0, item),
-      ),
-    );
+    showSnackbar(`Removed ${getGlassName(index)}`, {
+      onUndo: () =>
+        form.setFieldValue("flightItems", (items) =>
+          items.toSpliced(index, 0, item),
+        ),
+    });
   }
 
   return (

@@ -1,0 +1,27 @@
+import { parseQuery } from "@/lib/search/entry-search";
+import { foldText } from "./fold-text";
+import { formatCount } from "./text";
+import type { Bottle } from "./types";
+
+export function formatQuantity(quantity: number): string {
+  return quantity === 0 ? "Finished" : formatCount(quantity, "bottle");
+}
+
+export function formatBottleTotal(bottles: Bottle[]): string {
+  return formatCount(
+    bottles.reduce((total, { quantity }) => total + quantity, 0),
+    "bottle",
+  );
+}
+
+/** The bottles that contain every term of query in their name, producer, vintage, location or category. */
+export function filterBottles(bottles: Bottle[], query: string): Bottle[] {
+  const terms = parseQuery(query);
+  if (terms.length === 0) return bottles;
+  return bottles.filter(({ name, producer, vintage, location, category }) => {
+    const searchText = foldText(
+      [name, producer, vintage, location, category].join("\n"),
+    );
+    return terms.every((term) => searchText.includes(term));
+  });
+}
