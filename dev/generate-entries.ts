@@ -1,12 +1,15 @@
 import { alea } from "seedrandom";
 import { DRINK_CATEGORIES, type DrinkCategory } from "@/lib/categories";
 import { addCalendarDays, toCalendarDate } from "@/lib/dates";
+import { EMPTY_DRINK, type Drink } from "@/lib/drink/drink-fields";
+import { getGlassName } from "@/lib/drink/tasting";
 import { getVocabulary } from "@/lib/history/vocabulary";
-import { UNSET_SCORES, type Scores } from "@/lib/scores";
+import type { Scores } from "@/lib/scores";
 import type { Entry } from "@/lib/types";
 import sampleWords from "./sample-words.json";
 
 const MAX_AGE_DAYS = 3_650;
+const MIN_ABV = { wine: 10, spirit: 40, beer: 4, cocktail: 15 };
 
 /** Varied own entries. The same arguments give the same entries. */
 export function generateEntries(
@@ -52,6 +55,24 @@ export function generateEntries(
       .replace(/%/g, () => pickItem(flavors));
   }
 
+  function createDrink(category: DrinkCategory, flavors: string[]): Drink {
+    const producer = `${pickItem(sampleWords.producerPrefixes)}${pickItem(sampleWords.producerSuffixes)} ${pickItem(sampleWords.producerTypes[category])}`;
+    const scoreNoteLength = random() < 0.2 ? 2 : 0;
+    return {
+      name: createName(category),
+      producer: pickOptional(0.85, producer),
+      year: pickOptional(
+        category === "wine" ? 0.9 : 0.15,
+        currentTime.getFullYear() - 1 - pickInteger(30),
+      ),
+      ...createScores(),
+      noseNote: createNotes(flavors, scoreNoteLength),
+      palateNote: createNotes(flavors, scoreNoteLength),
+      finishNote: createNotes(flavors, scoreNoteLength),
+      abv: pickOptional(0.4, (MIN_ABV[category] * 10 + pickInteger(50)) / 10),
+    };
+  }
+
   function createEntry(): Entry {
     const id = createId();
     const category = pickItem(DRINK_CATEGORIES);
@@ -64,19 +85,18 @@ export function generateEntries(
     const timestamp = new Date(
       `${tastedOn}T18:${10 + pickInteger(50)}`,
     ).toISOString();
-    const producer = `${pickItem(sampleWords.producerPrefixes)}${pickItem(sampleWords.producerSuffixes)} ${pickItem(sampleWords.producerTypes[category])}`;
+    const isBlind = random() < 0.15;
+
     return {
       id,
       category: isFlight ? "flight" : category,
-      name: isFlight
-        ? `${pickItem(sampleWords.styles[category])} flight`
-        : createName(category),
-      producer: pickOptional(0.85, producer),
-      year: pickOptional(
-        category === "wine" ? 0.9 : 0.15,
-        currentTime.getFullYear() - 1 - pickInteger(30),
-      ),
-      ...(isFlight ? UNSET_SCORES : createScores()),
+      flightCategory: isFlight ? pickOptional(0.8, category) : null,
+      ...(isFlight
+        ? {
+            ...EMPTY_DRINK,
+            name: `${pickItem(sampleWords.styles[category])} flight`,
+          }
+        : createDrink(category, flavors)),
       flavors: pickItems(flavors, 6),
       tags: pickItems(getVocabulary("tags", category), 4),
       occasion: pickOptional(0.5, pickItem(sampleWords.occasions)),
@@ -93,8 +113,8 @@ export function generateEntries(
           id: createId(),
           entryId: id,
           position: index + 1,
-          name: createName(category),
-          ...createScores(),
+          ...createDrink(category, flavors),
+          ...(isBlind && { name: getGlassName(index + 1) }),
           note: createNotes(flavors, 2),
         }),
       ),

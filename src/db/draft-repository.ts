@@ -1,21 +1,23 @@
-import type { EntryDraft } from "@/lib/entry-form";
+import type { EntryDraft } from "@/lib/form/entry-draft";
+import { parseJson } from "@/lib/json";
 import type { Database } from "./tables";
 
-export async function listDrafts(database: Database): Promise<EntryDraft[]> {
+/** storedValues is unvalidated; createDraftParser checks it. */
+export async function listDrafts(database: Database) {
   const rows = await database.selectFrom("entry_drafts").selectAll().execute();
   return rows.map(({ formValues, ...row }) => ({
     ...row,
-    values: JSON.parse(formValues),
+    storedValues: parseJson(formValues),
   }));
 }
 
 export async function upsertDraft(
   database: Database,
-  { values, ...draft }: EntryDraft,
+  { entryId, values, updatedAt }: EntryDraft,
 ): Promise<void> {
   await database
     .replaceInto("entry_drafts")
-    .values({ ...draft, formValues: JSON.stringify(values) })
+    .values({ entryId, updatedAt, formValues: JSON.stringify(values) })
     .execute();
 }
 

@@ -1,6 +1,8 @@
 import { sql } from "kysely";
+import { DRINK_FIELDS, type DrinkField } from "@/lib/drink/drink-fields";
 import { compareEntries } from "@/lib/ordering";
-import type { Entry } from "@/lib/types";
+import type { Entry, FlightItem } from "@/lib/types";
+import { insertRows } from "./insert-rows";
 import type { Database, EntryTableRow } from "./tables";
 
 function toEntryRow({
@@ -15,26 +17,56 @@ function toEntryRow({
   };
 }
 
+/** The SQL expression of each field; null stands for the column of the same name. */
+type JsonFields<StoredRecord> = Record<
+  Exclude<keyof StoredRecord, DrinkField>,
+  string | null
+>;
+
+function buildJsonObject<StoredRecord>(
+  ownFields: JsonFields<StoredRecord>,
+): string {
+  const fields = [
+    ...DRINK_FIELDS.map((field) => [field, null]),
+    ...Object.entries(ownFields),
+  ];
+  return `json_object(${fields.map(([field, expression]) => `'${field}', ${expression ?? field}`).join(", ")})`;
+}
+
+const FLIGHT_ITEM_JSON = buildJsonObject<FlightItem>({
+  id: null,
+  entryId: null,
+  position: null,
+  note: null,
+});
+
+// One JSON value per entry, because each value read from SQLite has a fixed transfer cost.
+const ENTRY_JSON = buildJsonObject<Entry>({
+  id: null,
+  category: null,
+  flightCategory: null,
+  flavors: "json(flavors)",
+  tags: "json(tags)",
+  occasion: null,
+  location: null,
+  notes: null,
+  tastedOn: null,
+  bottleId: null,
+  isExample: "json(iif(isExample, 'true', 'false'))",
+  createdAt: null,
+  updatedAt: null,
+  flightItems: `json(iif(category = 'flight', (
+    select json_group_array(${FLIGHT_ITEM_JSON} order by position)
+    from flight_items where entryId = entries.id
+  ), '[]'))`,
+});
+
 /** Every entry with its flight items, in journal order. */
 export async function listEntries(database: Database): Promise<Entry[]> {
-  // One JSON value per entry, because each value read from SQLite has a fixed transfer cost.
-  const { rows } = await sql<{ entryJson: string }>`
-    select json_object(
-      'id', id, 'category', category, 'name', name, 'producer', producer, 'year', year,
-      'nose', nose, 'palate', palate, 'finish', finish,
-      'flavors', json(flavors), 'tags', json(tags),
-      'occasion', occasion, 'location', location, 'notes', notes,
-      'tastedOn', tastedOn, 'bottleId', bottleId,
-      'isExample', json(iif(isExample, 'true', 'false')),
-      'createdAt', createdAt, 'updatedAt', updatedAt,
-      'flightItems', json(iif(category = 'flight', (
-        select json_group_array(json_object(
-          'id', id, 'entryId', entryId, 'position', position, 'name', name,
-          'nose', nose, 'palate', palate, 'finish', finish, 'note', note
-        ) order by position)
-        from flight_items where entryId = entries.id
-      ), '[]'))
-    ) as entryJson from entries`.execute(database);
+  const rows = await database
+    .selectFrom("entries")
+    .select(sql.raw<string>(ENTRY_JSON).as("entryJson"))
+    .execute();
   return rows
     .map(({ entryJson }): Entry => JSON.parse(entryJson))
     .sort(compareEntries);
@@ -49,20 +81,19 @@ export async function countOwnEntries(database: Database): Promise<number> {
   return entryCount;
 }
 
-async function insertFlightItems(database: Database, entries: Entry[]) {
-  const items = entries.flatMap((entry) => entry.flightItems);
-  if (items.length > 0)
-    await database.insertInto("flight_items").values(items).execute();
+function insertFlightItems(database: Database, entries: Entry[]) {
+  return insertRows(
+    database,
+    "flight_items",
+    entries.flatMap((entry) => entry.flightItems),
+  );
 }
 
 export async function insertEntries(
   database: Database,
   entries: Entry[],
 ): Promise<void> {
-  await database
-    .insertInto("entries")
-    .values(entries.map(toEntryRow))
-    .execute();
+  await insertRows(database, "entries", entries.map(toEntryRow));
   await insertFlightItems(database, entries);
 }
 

@@ -1,3 +1,4 @@
+import type { createDraftParser, EntryDraft } from "@/lib/form/entry-draft";
 import { listBottles } from "./bottle-repository";
 import { listCollections } from "./collection-repository";
 import { listDrafts } from "./draft-repository";
@@ -5,11 +6,19 @@ import { listEntries } from "./entry-repository";
 import { readSettings } from "./settings-repository";
 import type { Database } from "./tables";
 
-export async function readJournal(database: Database) {
+export async function readJournal(
+  database: Database,
+  parseDraftValues: ReturnType<typeof createDraftParser>,
+) {
   return {
     settings: await readSettings(database),
     entries: await listEntries(database),
-    drafts: await listDrafts(database),
+    drafts: (await listDrafts(database)).map(
+      ({ storedValues, ...row }): EntryDraft => ({
+        ...row,
+        ...parseDraftValues(storedValues),
+      }),
+    ),
     bottles: await listBottles(database),
     collections: await listCollections(database),
   };

@@ -18,7 +18,7 @@ type Row<Fields> = {
 
 export type EntryTableRow = Row<Omit<Entry, "flightItems">>;
 
-type Tables = {
+export type Tables = {
   entries: EntryTableRow;
   flight_items: FlightItem;
   entry_drafts: { entryId: string; formValues: string; updatedAt: string };

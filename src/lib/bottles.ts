@@ -1,3 +1,4 @@
+import type { DrinkIdentity } from "@/lib/drink/drink-fields";
 import { parseQuery } from "@/lib/search/entry-search";
 import { foldText } from "./fold-text";
 import { formatCount } from "./text";
@@ -24,4 +25,12 @@ export function filterBottles(bottles: Bottle[], query: string): Bottle[] {
     );
     return terms.every((term) => searchText.includes(term));
   });
+}
+
+export function getBottleIdentity({
+  name,
+  producer,
+  vintage,
+}: Bottle): DrinkIdentity {
+  return { name, producer, year: vintage, abv: null };
 }

@@ -1,6 +1,6 @@
-import { z } from "zod";
+import { EMPTY_DRINK } from "@/lib/drink/drink-fields";
+import { buildEntry, createEntryContentSchema } from "@/lib/schemas/entry";
 import exampleEntries from "../../assets/example-entries.json";
-import { ENTRY_CATEGORIES } from "./categories";
 import { addCalendarDays, toCalendarDate } from "./dates";
 import type { Entry } from "./types";
 
@@ -9,24 +9,23 @@ export function createExampleEntries(
   currentTime: Date,
   createId: () => string,
 ): Entry[] {
+  const schema = createEntryContentSchema(currentTime);
   const timestamp = currentTime.toISOString();
-  return exampleEntries.map(({ daysAgo, ...example }) => {
-    const id = createId();
-    return {
+
+  return exampleEntries.map(({ daysAgo, flightItems = [], ...example }) => {
+    const content = schema.parse({
+      ...EMPTY_DRINK,
+      flightCategory: null,
       ...example,
-      id,
-      category: z.enum(ENTRY_CATEGORIES).parse(example.category),
       tastedOn: addCalendarDays(toCalendarDate(currentTime), -daysAgo),
       bottleId: null,
-      isExample: true,
-      createdAt: timestamp,
-      updatedAt: timestamp,
-      flightItems: example.flightItems.map((item, index) => ({
+      flightItems: flightItems.map((item, index) => ({
+        ...EMPTY_DRINK,
         ...item,
         id: createId(),
-        entryId: id,
         position: index + 1,
       })),
-    };
+    });
+    return { ...buildEntry(createId(), content, timestamp), isExample: true };
   });
 }

@@ -1,4 +1,7 @@
 export const SCORE_DIMENSIONS = ["nose", "palate", "finish"] as const;
+export const SCORE_NOTE_FIELDS = SCORE_DIMENSIONS.map(
+  (dimension) => `${dimension}Note` as const,
+);
 export const MAX_SCORE = 10;
 export const SCORE_STEP = 0.5;
 
@@ -16,15 +19,15 @@ export const SCORE_LABELS: Record<ScoreDimension, string> = {
 export const UNSET_SCORES: Scores = { nose: null, palate: null, finish: null };
 
 /** Mean of the set scores, rounded half up to one decimal in integer tenths. */
-function computeRoundedMean(scores: Score[]): Score {
-  const setScores = scores.filter((score) => score !== null);
-  const count = setScores.length;
-  if (count === 0) return null;
-  const totalTenths = setScores.reduce(
+export function computeRoundedMean(scores: Score[]): Score {
+  const presentScores = scores.filter((score) => score !== null);
+  const scoreCount = presentScores.length;
+  if (scoreCount === 0) return null;
+  const totalTenths = presentScores.reduce(
     (total, score) => total + Math.round(score * 10),
     0,
   );
-  return Math.floor((2 * totalTenths + count) / (2 * count)) / 10;
+  return Math.floor((2 * totalTenths + scoreCount) / (2 * scoreCount)) / 10;
 }
 
 export function computeOverallScore({ nose, palate, finish }: Scores): Score {

@@ -1,21 +1,19 @@
+import type { Drink } from "@/lib/drink/drink-fields";
 import type { DrinkCategory, EntryCategory } from "./categories";
-import type { Scores } from "./scores";
 
-export type FlightItem = Scores & {
+export type FlightItem = Drink & {
   id: string;
   entryId: string;
-  /** The glass number, starting at 1. */
+  /** The glass number, from 1. It never changes, so a removed glass leaves a gap. */
   position: number;
-  name: string;
   note: string;
 };
 
-export type Entry = Scores & {
+export type Entry = Drink & {
   id: string;
   category: EntryCategory;
-  name: string;
-  producer: string | null;
-  year: number | null;
+  /** The category of a flight's glasses; null when it is unknown or the entry is no flight. */
+  flightCategory: DrinkCategory | null;
   flavors: string[];
   tags: string[];
   occasion: string | null;

@@ -1,7 +1,7 @@
 import type { ThunkAction, UnknownAction } from "@reduxjs/toolkit";
 import { Mutex } from "async-mutex";
 import type { Database } from "@/db/tables";
-import type { EntryFormValues } from "@/lib/entry-form";
+import type { EntryFormValues } from "@/lib/form/entry-form";
 import type { AppServices } from "@/services/app-services";
 import type { RootState } from "./root-reducer";
 

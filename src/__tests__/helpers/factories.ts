@@ -1,8 +1,12 @@
 import * as fc from "fast-check";
-import { createEntryFormValues } from "@/lib/entry-form";
-import { createEmptyFlightItem } from "@/lib/flight-form";
+import { EMPTY_DRINK } from "@/lib/drink/drink-fields";
+import { getGlassName } from "@/lib/drink/tasting";
+import {
+  createEntryFormSchema,
+  createEntryFormValues,
+} from "@/lib/form/entry-form";
+import { createEmptyFlightItem } from "@/lib/form/flight-form";
 import { createBottleFormValues } from "@/lib/schemas/bottle";
-import { createEntryFormSchema } from "@/lib/schemas/entry";
 
 export const START_TIME = new Date(2027, 0, 7, 20, 30);
 
@@ -22,8 +26,8 @@ export function createEntryValues(overrides = {}) {
   };
 }
 
-export function createItemValues(overrides = {}) {
-  return { ...createEmptyFlightItem(createId()), ...overrides };
+export function createItemValues(overrides = {}, index = 0) {
+  return { ...createEmptyFlightItem(createId(), index + 1), ...overrides };
 }
 
 export function createBottleValues(overrides = {}) {
@@ -47,6 +51,24 @@ export function createEntry(overrides = {}) {
     updatedAt: timestamp,
     ...overrides,
   };
+}
+
+export function createFlight(itemOverrides, overrides = {}) {
+  const flight = createEntry({
+    category: "flight",
+    name: "Club flight",
+    ...overrides,
+  });
+  flight.flightItems = itemOverrides.map((item, index) => ({
+    ...EMPTY_DRINK,
+    id: createId(),
+    entryId: flight.id,
+    position: index + 1,
+    name: getGlassName(index + 1),
+    note: "",
+    ...item,
+  }));
+  return flight;
 }
 
 export function createDeferred() {

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { omit } from "es-toolkit/object";
 import {
   changeBottleQuantity,
   deleteBottle,
@@ -22,19 +23,15 @@ import { deleteEntry, saveEntry } from "@/store/entries/entry-thunks";
 import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
 import { deleteAllData } from "@/store/journal/journal-thunks";
 import { recordSearch } from "@/store/settings/settings-thunks";
-import {
-  createBottleValues,
-  createEntryValues,
-  createId,
-  createItemValues,
-} from "./factories";
+import { createBottleValues, createId } from "./factories";
+import { createEntryInput } from "./model-inputs";
 
 /** The journal's rules in plain maps, independent of the store and of SQL. */
 export function createModel() {
   return {
     ownEntries: new Map(),
     exampleIds: new Set(),
-    draftNames: new Map(),
+    drafts: new Map(),
     quantities: new Map(),
     collections: new Map(),
     proUntilMs: 0,
@@ -59,15 +56,15 @@ export function projectState({
     ownEntries: new Map(
       entries
         .filter(({ isExample }) => !isExample)
-        .map(({ id, name, bottleId, flightItems }) => [
-          id,
-          { name, bottleId, itemCount: flightItems.length },
+        .map((entry) => [
+          entry.id,
+          omit(entry, ["id", "isExample", "createdAt", "updatedAt"]),
         ]),
     ),
     exampleIds: new Set(
       entries.filter(({ isExample }) => isExample).map(({ id }) => id),
     ),
-    draftNames: projectEntities(drafts, ({ values }) => values.name),
+    drafts: projectEntities(drafts, ({ values }) => values),
     quantities: projectEntities(bottles, ({ quantity }) => quantity),
     collections: projectEntities(collections, ({ name, entryIds }) => ({
       name,
@@ -86,7 +83,7 @@ function removeModelEntry(model, entryId) {
     entryIds.delete(entryId);
 }
 
-function toWrite(billingThunk) {
+function toWriteThunk(billingThunk) {
   return async (dispatch) =>
     (await dispatch(billingThunk)) === "storage-failed"
       ? { ok: false, reason: "storage" }
@@ -103,7 +100,7 @@ export function listCommands(model, app, pickItem) {
     createId(),
     ...model.ownEntries.keys(),
     ...model.exampleIds,
-    ...model.draftNames.keys(),
+    ...model.drafts.keys(),
   ]);
   const bottleId = pickItem(["bottle-1", "bottle-2", "bottle-3"]);
   const collectionId = pickItem([
@@ -122,21 +119,13 @@ export function listCommands(model, app, pickItem) {
     "",
   ]);
   const quantity = pickItem([0, 1, 2, 999]);
-  const change = pickItem([1, -1]);
+  const delta = pickItem([1, -1]);
+  const draftValues = createEntryInput(entryId, name, pickItem).values;
 
   function createSaveCommand(id, weight) {
     const storedEntry = model.ownEntries.get(id);
-    const flightItems = Array.from({ length: pickItem([0, 0, 1, 4]) }, () =>
-      createItemValues({ nose: pickItem([0, 7.5]) }),
-    );
-    const values = createEntryValues({
-      name,
-      flightItems,
-      category: flightItems.length > 0 ? "flight" : "beer",
-      palate: pickItem([null, 0, 9.5]),
-      tastedOn: pickItem(["2026-01-01", "2027-01-07"]),
-      bottleId: pickItem([null, null, null, bottleId]),
-    });
+    const { values, expected } = createEntryInput(id, name, pickItem);
+    values.bottleId = pickItem([null, null, null, bottleId]);
     const linkedBottleId = model.quantities.has(values.bottleId)
       ? values.bottleId
       : null;
@@ -145,16 +134,15 @@ export function listCommands(model, app, pickItem) {
       linkedBottleId !== (storedEntry?.bottleId ?? null);
     return {
       weight,
-      write: saveEntry(id, values),
-      isAllowed: name !== "" && (isPro || !needsPro),
+      thunk: saveEntry(id, values),
+      isAllowed: expected.name !== "" && (isPro || !needsPro),
       updateModel() {
         model.ownEntries.set(id, {
-          name,
+          ...expected,
           bottleId: linkedBottleId,
-          itemCount: flightItems.length,
         });
         model.exampleIds.delete(id);
-        model.draftNames.delete(id);
+        model.drafts.delete(id);
       },
     };
   }
@@ -164,28 +152,28 @@ export function listCommands(model, app, pickItem) {
     editEntry: createSaveCommand(entryId, 40),
     deleteEntry: {
       weight: model.ownEntries.size > 30 ? 120 : 20,
-      write: deleteEntry(entryId),
+      thunk: deleteEntry(entryId),
       updateModel() {
         removeModelEntry(model, entryId);
-        model.draftNames.delete(entryId);
+        model.drafts.delete(entryId);
       },
     },
     writeDraft: {
       weight: 30,
-      write(dispatch) {
-        dispatch(stageDraft(entryId, createEntryValues({ name })));
+      thunk(dispatch) {
+        dispatch(stageDraft(entryId, draftValues));
         return dispatch(flushDraft(entryId));
       },
-      updateModel: () => model.draftNames.set(entryId, name),
+      updateModel: () => model.drafts.set(entryId, draftValues),
     },
     discardDraft: {
       weight: 15,
-      write: discardDraft(entryId),
-      updateModel: () => model.draftNames.delete(entryId),
+      thunk: discardDraft(entryId),
+      updateModel: () => model.drafts.delete(entryId),
     },
     loadExamples: {
       weight: 10,
-      write: loadExamples(),
+      thunk: loadExamples(),
       updateModel() {
         if (model.exampleIds.size > 0) return;
         model.exampleIds = projectState(app.getState()).exampleIds;
@@ -194,13 +182,13 @@ export function listCommands(model, app, pickItem) {
     },
     removeExamples: {
       weight: 8,
-      write: removeExamples(),
+      thunk: removeExamples(),
       updateModel: () =>
         model.exampleIds.forEach((id) => removeModelEntry(model, id)),
     },
     saveBottle: {
       weight: 20,
-      write: saveBottle(
+      thunk: saveBottle(
         bottleId,
         createBottleValues({ quantity: String(quantity) }),
       ),
@@ -209,17 +197,17 @@ export function listCommands(model, app, pickItem) {
     },
     changeQuantity: {
       weight: 15,
-      write: changeBottleQuantity(bottleId, change),
+      thunk: changeBottleQuantity(bottleId, delta),
       isAllowed: isPro && model.quantities.has(bottleId),
       updateModel: () =>
         model.quantities.set(
           bottleId,
-          Math.max(0, Math.min(999, model.quantities.get(bottleId) + change)),
+          Math.max(0, Math.min(999, model.quantities.get(bottleId) + delta)),
         ),
     },
     deleteBottle: {
       weight: 8,
-      write: deleteBottle(bottleId),
+      thunk: deleteBottle(bottleId),
       isAllowed: isPro,
       updateModel() {
         model.quantities.delete(bottleId);
@@ -229,7 +217,7 @@ export function listCommands(model, app, pickItem) {
     },
     saveCollection: {
       weight: 20,
-      write: saveCollection(collectionId, name),
+      thunk: saveCollection(collectionId, name),
       isAllowed:
         isPro &&
         name !== "" &&
@@ -246,7 +234,7 @@ export function listCommands(model, app, pickItem) {
     },
     addMember: {
       weight: 25,
-      write: setMembership({ collectionId, entryId }, true),
+      thunk: setMembership({ collectionId, entryId }, true),
       isAllowed:
         isPro &&
         collection !== undefined &&
@@ -255,34 +243,34 @@ export function listCommands(model, app, pickItem) {
     },
     removeMember: {
       weight: 15,
-      write: setMembership({ collectionId, entryId }, false),
+      thunk: setMembership({ collectionId, entryId }, false),
       isAllowed: isPro && collection !== undefined,
       updateModel: () => collection.entryIds.delete(entryId),
     },
     deleteCollection: {
       weight: 5,
-      write: deleteCollection(collectionId),
+      thunk: deleteCollection(collectionId),
       isAllowed: isPro,
       updateModel: () => model.collections.delete(collectionId),
     },
-    recordSearch: { weight: 5, write: recordSearch(name) },
+    recordSearch: { weight: 5, thunk: recordSearch(name) },
     purchase: {
       weight: 10,
-      write: toWrite(purchasePlan("yearly", new AbortController().signal)),
+      thunk: toWriteThunk(purchasePlan("yearly", new AbortController().signal)),
       updateModel: () =>
         (model.proUntilMs = app.device.timeMs + 7 * millisecondsInDay),
     },
     lapse: {
       weight: 6,
-      write(dispatch) {
+      thunk(dispatch) {
         app.fakeStore.setSubscription("none");
-        return dispatch(toWrite(restorePurchases()));
+        return dispatch(toWriteThunk(restorePurchases()));
       },
       updateModel: () => (model.proUntilMs = 0),
     },
     deleteAllData: {
       weight: 1,
-      write: deleteAllData(),
+      thunk: deleteAllData(),
       updateModel: () =>
         Object.assign(model, createModel(), { proUntilMs: model.proUntilMs }),
     },

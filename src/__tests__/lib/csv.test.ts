@@ -4,7 +4,6 @@ import { createExportTables } from "@/lib/csv/export-tables";
 import { computeEntryScore, computeOverallScore } from "@/lib/scores";
 import {
   createEntry,
-  createItemValues,
   SCORE_ARBITRARIES,
   textArbitrary,
 } from "../helpers/factories";
@@ -43,19 +42,28 @@ describe("CSV export", () => {
       location: fc.option(textArbitrary),
       notes: textArbitrary,
     };
-    const itemArbitrary = fc
-      .record({
-        entryId: fc.uuid(),
-        position: fc.nat(50),
-        name: textArbitrary,
-        note: textArbitrary,
-        ...SCORE_ARBITRARIES,
-      })
-      .map(createItemValues);
+    const drinkFields = {
+      ...SCORE_ARBITRARIES,
+      year: fc.option(fc.nat(2028)),
+      abv: fc.option(fc.nat(10_000).map((hundredths) => hundredths / 100)),
+      noseNote: textArbitrary,
+      palateNote: textArbitrary,
+      finishNote: textArbitrary,
+    };
+    const itemArbitrary = fc.record({
+      entryId: fc.uuid(),
+      position: fc.nat(50),
+      name: textArbitrary,
+      id: fc.uuid(),
+      producer: fc.option(textArbitrary),
+      note: textArbitrary,
+      ...drinkFields,
+    });
     const entryArbitrary = fc
       .record({
         ...textFields,
-        ...SCORE_ARBITRARIES,
+        ...drinkFields,
+        flightCategory: fc.constantFrom("beer", null),
         category: fc.constantFrom("wine", "flight"),
         occasion: fc.option(textArbitrary),
         flavors: fc.array(textArbitrary),
@@ -92,6 +100,9 @@ describe("CSV export", () => {
                 flightItems,
               })?.toFixed(1),
               collections: index === 0 ? [collectionName, "Trip"] : [],
+              collectionsJson: JSON.stringify(
+                index === 0 ? [collectionName, "Trip"] : [],
+              ),
             }),
           );
           const expectedItems = entries
@@ -131,7 +142,15 @@ describe("CSV export", () => {
   it("writes a byte order mark and a CRLF header for an empty table", async () => {
     const [, content] = await encodeJournal({});
     expect(content).toBe(
-      "\ufeffid,entryId,position,name,nose,palate,finish,overallScore,note\r\n",
+      "\ufeffid,entryId,position,name,nose,palate,finish,overallScore,note,producer,year,abv,noseNote,palateNote,finishNote\r\n",
+    );
+  });
+
+  it("keeps the 1.0 entry columns first, in their order", async () => {
+    const [content] = await encodeJournal({});
+
+    expect(content).toContain(
+      "\ufeffid,category,name,producer,year,nose,palate,finish,overallScore,flavors,tags,occasion,location,notes,tastedOn,bottleId,collections,isExample,createdAt,updatedAt,",
     );
   });
 });

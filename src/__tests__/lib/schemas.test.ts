@@ -1,8 +1,10 @@
 import * as fc from "fast-check";
 import { ENTRY_CATEGORIES } from "@/lib/categories";
-import { createEntryFormValues } from "@/lib/entry-form";
+import {
+  createEntryFormSchema,
+  createEntryFormValues,
+} from "@/lib/form/entry-form";
 import { createBottleFormSchema } from "@/lib/schemas/bottle";
-import { createEntryFormSchema } from "@/lib/schemas/entry";
 import { commitPendingWords } from "@/lib/word-list";
 import {
   createBottleValues,
@@ -32,6 +34,11 @@ describe("entry schema", () => {
     [{ year: "2e03" }, "four-digit year"],
     [{ year: "1799" }, "from 1800 to 2028"],
     [{ year: "2029" }, "from 1800 to 2028"],
+    [{ abv: "100.01" }, "ABV from 0 to 100"],
+    [{ abv: "12.345" }, "two decimals"],
+    [{ abv: "strong" }, "ABV from 0 to 100"],
+    [{ abv: "%" }, "ABV from 0 to 100"],
+    [{ noseNote: "a".repeat(10_001) }, "at most 10,000"],
     [{ nose: 7.3 }, "steps of 0.5"],
     [{ palate: 10.5 }, "0 to 10"],
     [{ finish: -0.5 }, "0 to 10"],
@@ -58,6 +65,12 @@ describe("entry schema", () => {
     [{ notes: " a\ud83c\n\nb " }, { notes: "a\ufffd\n\nb" }],
     [{ producer: "  " }, { producer: null }],
     [{ year: " ２０２８ " }, { year: 2028 }],
+    [{ year: "NV" }, { year: null }],
+    [{ year: " n.v. " }, { year: null }],
+    [{ abv: "13,5" }, { abv: 13.5 }],
+    [{ abv: "46 %" }, { abv: 46 }],
+    [{ abv: "0" }, { abv: 0 }],
+    [{ abv: "4.35" }, { abv: 4.35 }],
     [{ year: "1800" }, { year: 1800 }],
     [{ tastedOn: "2027-01-08" }, { tastedOn: "2027-01-08" }],
     [
@@ -86,13 +99,13 @@ describe("entry schema", () => {
     );
   });
 
-  it("keeps a skipped glass's number and drops only trailing empty items", () => {
+  it("keeps a skipped glass's number and drops only trailing empty placeholders", () => {
     const flightItems = [
       { name: "Fino" },
       {},
       { nose: 0 },
-      { name: " " },
-      {},
+      { name: " ", isPlaceholder: true },
+      { isPlaceholder: true },
     ].map(createItemValues);
     expect(
       entrySchema.parse(createEntryValues({ category: "flight", flightItems }))
@@ -104,12 +117,33 @@ describe("entry schema", () => {
     ]);
   });
 
+  it("keeps an added glass that is empty, and titles the flight by its glass count", () => {
+    const flightItems = [
+      { nose: 5 },
+      { isPlaceholder: true },
+      { position: 4 },
+    ].map(createItemValues);
+
+    expect(
+      entrySchema.parse(
+        createEntryValues({ category: "flight", name: " ", flightItems }),
+      ),
+    ).toMatchObject({
+      name: "Flight of 3",
+      flightItems: [
+        { name: "Glass 1" },
+        { name: "Glass 2" },
+        { name: "Glass 4" },
+      ],
+    });
+  });
+
   it.each([
     [50, true],
     [51, false],
-  ])("given a flight of %i items, succeeds: %s", (length, expected) => {
-    const flightItems = Array.from({ length }, () =>
-      createItemValues({ nose: 5 }),
+  ])("given a flight of %i items, succeeds: %s", (itemCount, expected) => {
+    const flightItems = Array.from({ length: itemCount }, (_, index) =>
+      createItemValues({ nose: 5 }, index),
     );
     expect(
       entrySchema.safeParse(
@@ -132,9 +166,9 @@ describe("entry schema", () => {
       producer: textArbitrary,
       notes: textArbitrary,
       tags: textArbitrary.map((text) => createWordList(text)),
-      flightItems: fc.array(itemArbitrary.map(createItemValues), {
-        maxLength: 3,
-      }),
+      flightItems: fc
+        .array(itemArbitrary, { maxLength: 3 })
+        .map((items) => items.map(createItemValues)),
       ...SCORE_ARBITRARIES,
     });
     fc.assert(

@@ -36,7 +36,7 @@ it(
           Array(weight).fill(name),
         ),
       );
-      const { write, isAllowed = true, updateModel } = commands[commandName];
+      const { thunk, isAllowed = true, updateModel } = commands[commandName];
       const step = `${stepIndex} ${commandName}`;
       const previousState = selectStoredState(app.getState());
       const maxOwnEntryCount =
@@ -47,7 +47,7 @@ it(
 
       const hasFault = random() < FAULT_PROBABILITY;
       app.database.failStatement(hasFault ? Math.floor(random() * 7) : -1);
-      const result = await app.dispatch(write);
+      const result = await app.dispatch(thunk);
       app.database.failStatement(-1);
       seenOutcomes.add(result.ok ? commandName : result.reason);
 

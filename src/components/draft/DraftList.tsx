@@ -9,7 +9,7 @@ import { SectionCard } from "@/components/ui/SectionCard";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { formatCalendarDate } from "@/lib/dates";
-import type { EntryDraft } from "@/lib/entry-form";
+import type { EntryDraft } from "@/lib/form/entry-draft";
 import { discardDraft } from "@/store/drafts/draft-thunks";
 import { selectDrafts } from "@/store/drafts/drafts-slice";
 import { layout } from "@/styles/layout";

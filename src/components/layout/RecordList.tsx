@@ -35,6 +35,7 @@ function BottomSpacer() {
 }
 
 export function RecordList<Item extends { id: string }>({
+  data,
   scrollResetKey,
   revealedId,
   ...props
@@ -43,9 +44,7 @@ export function RecordList<Item extends { id: string }>({
   const appliedKeyRef = useRef(scrollResetKey);
   const appliedIdRef = useRef(revealedId);
   const revealedIndex =
-    revealedId && props.data
-      ? props.data.findIndex(({ id }) => id === revealedId)
-      : -1;
+    revealedId && data ? data.findIndex(({ id }) => id === revealedId) : -1;
 
   // A list on a hidden screen ignores scroll commands, so they wait for focus.
   useFocusEffect(
@@ -65,6 +64,7 @@ export function RecordList<Item extends { id: string }>({
   return (
     <FlashList
       ref={listRef}
+      data={data}
       keyExtractor={getRecordId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={VISIBLE_POSITION}

@@ -13,7 +13,8 @@ export function useQuantityDecrement() {
   const store = useAppStore();
   const runWrite = useWrite();
   const { showSnackbar } = useSnackbar();
-  const visibleTopic = useSnackbarMessage()?.topic;
+  const message = useSnackbarMessage();
+  const visibleTopic = message?.topic;
   const runRef = useRef<{ bottleId: string; initialQuantity: number }>(null);
 
   // A run ends with its snackbar.

@@ -4,7 +4,7 @@ import { useSnackbar } from "@/contexts/snackbar-context";
 import type { ValidatedForm } from "@/hooks/form/use-validated-form";
 import { useAppStateChange } from "@/hooks/use-app-state-change";
 import { useAppDispatch } from "@/hooks/use-store";
-import type { EntryFormValues } from "@/lib/entry-form";
+import type { EntryFormValues } from "@/lib/form/entry-form";
 import { flushDraft, stageDraft } from "@/store/drafts/draft-thunks";
 import type { EditorSession } from "@/store/entries/editor-session";
 

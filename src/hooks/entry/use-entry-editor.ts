@@ -9,8 +9,11 @@ import type { ValidatedForm } from "@/hooks/form/use-validated-form";
 import { useAppStore } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { formatEntryUsage } from "@/lib/entitlement";
-import { hasInactiveValues, type EntryFormValues } from "@/lib/entry-form";
-import { createEntryFormSchema } from "@/lib/schemas/entry";
+import {
+  createEntryFormSchema,
+  hasInactiveValues,
+  type EntryFormValues,
+} from "@/lib/form/entry-form";
 import { discardDraft, flushDraft } from "@/store/drafts/draft-thunks";
 import {
   selectCanAddEntry,

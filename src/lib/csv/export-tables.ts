@@ -2,6 +2,7 @@ import {
   computeEntryScore,
   computeOverallScore,
   SCORE_DIMENSIONS,
+  SCORE_NOTE_FIELDS,
 } from "@/lib/scores";
 import type { Bottle, Collection, Entry, FlightItem } from "@/lib/types";
 import { encodeCsv, type CsvColumns, type CsvValue } from "./csv-writer";
@@ -12,19 +13,33 @@ type ExportedJournal = {
   collections: Collection[];
 };
 
-function createFieldColumns<Field extends string>(
-  fields: Field[],
-): CsvColumns<Record<Field, CsvValue>> {
+/** Requires a column for every field of Row, so tsc rejects an export that omits one. */
+type CompleteColumns<Row> = CsvColumns<Row> &
+  Record<Exclude<keyof Row, "flightItems">, unknown>;
+
+function createFieldColumns<const Field extends string>(fields: Field[]) {
   return Object.fromEntries(
-    fields.map((field) => [field, (row) => row[field]]),
-  );
+    fields.map((field) => [
+      field,
+      (row: Record<Field, CsvValue>) => row[field],
+    ]),
+  ) as Record<
+    NoInfer<Field>,
+    (row: Record<NoInfer<Field>, CsvValue>) => Record<Field, CsvValue>[Field]
+  >;
 }
 
-function createEntryColumns(collections: Collection[]): CsvColumns<Entry> {
+// A new column goes last, so that a released column keeps its index.
+export function createEntryColumns(collections: Collection[]) {
   const memberships = collections.map(({ name, entryIds }) => ({
     name,
     entryIds: new Set(entryIds),
   }));
+  const listCollectionNames = ({ id }: Entry) =>
+    memberships
+      .filter(({ entryIds }) => entryIds.has(id))
+      .map(({ name }) => name);
+
   return {
     ...createFieldColumns([
       "id",
@@ -44,15 +59,20 @@ function createEntryColumns(collections: Collection[]): CsvColumns<Entry> {
       "tastedOn",
       "bottleId",
     ]),
-    collections: ({ id }) =>
-      memberships
-        .filter(({ entryIds }) => entryIds.has(id))
-        .map(({ name }) => name),
-    ...createFieldColumns(["isExample", "createdAt", "updatedAt"]),
-  };
+    collections: listCollectionNames,
+    ...createFieldColumns([
+      "isExample",
+      "createdAt",
+      "updatedAt",
+      "abv",
+      ...SCORE_NOTE_FIELDS,
+      "flightCategory",
+    ]),
+    collectionsJson: (entry) => JSON.stringify(listCollectionNames(entry)),
+  } satisfies CompleteColumns<Entry>;
 }
 
-const FLIGHT_ITEM_COLUMNS: CsvColumns<FlightItem> = {
+export const FLIGHT_ITEM_COLUMNS = {
   ...createFieldColumns([
     "id",
     "entryId",
@@ -61,10 +81,16 @@ const FLIGHT_ITEM_COLUMNS: CsvColumns<FlightItem> = {
     ...SCORE_DIMENSIONS,
   ]),
   overallScore: (item) => computeOverallScore(item)?.toFixed(1) ?? null,
-  ...createFieldColumns(["note"]),
-};
+  ...createFieldColumns([
+    "note",
+    "producer",
+    "year",
+    "abv",
+    ...SCORE_NOTE_FIELDS,
+  ]),
+} satisfies CompleteColumns<FlightItem>;
 
-const BOTTLE_COLUMNS: CsvColumns<Bottle> = createFieldColumns([
+export const BOTTLE_COLUMNS = createFieldColumns([
   "id",
   "name",
   "category",
@@ -75,7 +101,7 @@ const BOTTLE_COLUMNS: CsvColumns<Bottle> = createFieldColumns([
   "acquiredOn",
   "notes",
   "createdAt",
-]);
+]) satisfies CompleteColumns<Bottle>;
 
 /** The three files of an export, the entries first. */
 export function createExportTables(

@@ -1,40 +1,51 @@
 import { z } from "zod";
 import { DRINK_CATEGORIES } from "@/lib/categories";
+import { parseWholeNumber, parseYear } from "@/lib/number-text";
 import type { Bottle } from "@/lib/types";
 import {
   calendarDateSchema,
   createNameSchema,
   createYearSchema,
   notesSchema,
-  numericTextSchema,
   optionalLineSchema,
 } from "./fields";
 
 const MAX_QUANTITY = 999;
 
-const quantitySchema = numericTextSchema
-  .refine(
-    (text) => /^\d+$/.test(text) && Number(text) <= MAX_QUANTITY,
-    `Enter a whole number from 0 to ${MAX_QUANTITY}.`,
-  )
-  .transform(Number);
+const QUANTITY_MESSAGE = `Enter a whole number from 0 to ${MAX_QUANTITY}.`;
 
-export function createBottleFormSchema(currentTime: Date) {
+/** What the user decides about a bottle, in the editor or in an imported file. */
+export type BottleContent = Omit<Bottle, "id" | "createdAt">;
+
+export type BottleFormValues = Pick<Bottle, "category" | "acquiredOn"> &
+  Record<Exclude<keyof BottleContent, "category" | "acquiredOn">, string>;
+
+export function createBottleContentSchema(currentTime: Date) {
   return z.object({
-    category: z.enum(DRINK_CATEGORIES),
+    category: z.enum(DRINK_CATEGORIES, "Choose a category."),
     name: createNameSchema(),
     producer: optionalLineSchema,
     vintage: createYearSchema(currentTime),
-    quantity: quantitySchema,
+    quantity: z
+      .int(QUANTITY_MESSAGE)
+      .min(0, QUANTITY_MESSAGE)
+      .max(MAX_QUANTITY, QUANTITY_MESSAGE),
     location: optionalLineSchema,
     acquiredOn: calendarDateSchema.nullable(),
     notes: notesSchema,
   });
 }
 
-export type BottleFormValues = z.input<
-  ReturnType<typeof createBottleFormSchema>
->;
+export function createBottleFormSchema(currentTime: Date) {
+  return z
+    .custom<BottleFormValues>()
+    .transform((values): BottleContent => ({
+      ...values,
+      vintage: parseYear(values.vintage),
+      quantity: parseWholeNumber(values.quantity) ?? NaN,
+    }))
+    .pipe(createBottleContentSchema(currentTime));
+}
 
 export function createBottleFormValues(
   bottle: Bottle | undefined,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { MAX_SCORE, SCORE_STEP } from "@/lib/scores";
 import {
   countCodePoints,
   formatNumber,
@@ -7,7 +8,7 @@ import {
 } from "@/lib/text";
 
 const MAX_LINE_LENGTH = 120;
-const MAX_NOTES_LENGTH = 10_000;
+export const MAX_NOTES_LENGTH = 10_000;
 const MIN_YEAR = 1800;
 
 function createTextSchema(
@@ -18,17 +19,20 @@ function createTextSchema(
     .string()
     .transform(normalize)
     .superRefine((text, context) => {
-      const length = countCodePoints(text);
-      if (length > maxLength) {
+      if (text.length <= maxLength) return;
+      const characterCount = countCodePoints(text);
+      if (characterCount > maxLength) {
         context.addIssue(
-          `Use at most ${formatNumber(maxLength)} characters. This has ${formatNumber(length)}.`,
+          `Use at most ${formatNumber(maxLength)} characters. This has ${formatNumber(characterCount)}.`,
         );
       }
     });
 }
 
 export const lineSchema = createTextSchema(MAX_LINE_LENGTH, normalizeLine);
-export const optionalLineSchema = lineSchema.transform((text) => text || null);
+export const optionalLineSchema = lineSchema
+  .transform((text) => text || null)
+  .nullable();
 export const notesSchema = createTextSchema(MAX_NOTES_LENGTH, normalizeText);
 export const calendarDateSchema = z.iso.date("Choose a date.");
 
@@ -39,21 +43,33 @@ export function createNameSchema(maxLength = MAX_LINE_LENGTH) {
   );
 }
 
-/** Text from a number pad; NFKC converts full-width digits. */
-export const numericTextSchema = z
-  .string()
-  .transform((text) => text.normalize("NFKC").trim());
-
 export function createYearSchema(currentTime: Date) {
   const maxYear = currentTime.getFullYear() + 1;
-  return numericTextSchema
+  return z
+    .number("Enter a four-digit year, like 2012.")
     .refine(
-      (text) => /^(\d{4})?$/.test(text),
-      "Enter a four-digit year, like 2012.",
-    )
-    .transform((text) => (text === "" ? null : Number(text)))
-    .refine(
-      (year) => year === null || (year >= MIN_YEAR && year <= maxYear),
+      (year) => Number.isInteger(year) && year >= MIN_YEAR && year <= maxYear,
       `Enter a year from ${MIN_YEAR} to ${maxYear}.`,
-    );
+    )
+    .nullable();
 }
+
+const ABV_MESSAGE = "Enter an ABV from 0 to 100, with up to two decimals.";
+
+export const abvSchema = z
+  .number(ABV_MESSAGE)
+  .refine(
+    (abv) => abv >= 0 && abv <= 100 && Number(abv.toFixed(2)) === abv,
+    ABV_MESSAGE,
+  )
+  .nullable();
+
+const SCORE_MESSAGE = `A score is 0 to ${MAX_SCORE}, in steps of ${SCORE_STEP}.`;
+
+export const scoreSchema = z
+  .number(SCORE_MESSAGE)
+  .refine(
+    (score) => score >= 0 && score <= MAX_SCORE && score % SCORE_STEP === 0,
+    SCORE_MESSAGE,
+  )
+  .nullable();

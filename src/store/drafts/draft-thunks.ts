@@ -1,5 +1,5 @@
 import { deleteDraft, upsertDraft } from "@/db/draft-repository";
-import type { EntryFormValues } from "@/lib/entry-form";
+import type { EntryFormValues } from "@/lib/form/entry-form";
 import type { AppThunk } from "@/store/thunk-context";
 import { createWrite, type WriteThunk } from "@/store/write-path";
 import { draftDeleted, draftReverted, draftSaved } from "./drafts-slice";
@@ -25,7 +25,12 @@ export function flushDraft(entryId: string): WriteThunk {
         await deleteDraft(transaction, entryId);
         return draftReverted(entryId);
       }
-      const draft = { entryId, values, updatedAt: currentTime.toISOString() };
+      const draft = {
+        entryId,
+        values,
+        isDamaged: false,
+        updatedAt: currentTime.toISOString(),
+      };
       await upsertDraft(transaction, draft);
       return draftSaved(draft);
     },

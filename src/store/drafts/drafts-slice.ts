@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from "@reduxjs/toolkit";
-import type { EntryDraft } from "@/lib/entry-form";
+import type { EntryDraft } from "@/lib/form/entry-draft";
 import { compareDescending } from "@/lib/ordering";
 import {
   allDataDeleted,

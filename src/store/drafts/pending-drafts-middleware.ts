@@ -1,5 +1,5 @@
 import type { Middleware } from "@reduxjs/toolkit";
-import type { EntryFormValues } from "@/lib/entry-form";
+import type { EntryFormValues } from "@/lib/form/entry-form";
 import { allDataDeleted, entryDeleted, entrySaved } from "@/store/events";
 import type { ThunkContext } from "@/store/thunk-context";
 import { draftDeleted, draftReverted, draftSaved } from "./drafts-slice";

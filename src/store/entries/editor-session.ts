@@ -1,12 +1,14 @@
 import { toCalendarDate } from "@/lib/dates";
 import {
-  createBottlePrefill,
-  createDuplicatePrefill,
   createEntryFormValues,
-  createNextEntryPrefill,
   type EntryFormValues,
   type EntryPrefill,
-} from "@/lib/entry-form";
+} from "@/lib/form/entry-form";
+import {
+  createBottlePrefill,
+  createDuplicatePrefill,
+  createNextEntryPrefill,
+} from "@/lib/form/entry-prefills";
 import type { Entry } from "@/lib/types";
 import { selectBottleById } from "@/store/bottles/bottles-slice";
 import { selectDraftByEntryId } from "@/store/drafts/drafts-slice";

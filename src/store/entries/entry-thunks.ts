@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit/object";
 import isEqual from "fast-deep-equal";
 import { deleteDraft } from "@/db/draft-repository";
 import {
@@ -7,8 +8,11 @@ import {
   updateEntry,
 } from "@/db/entry-repository";
 import { FREE_ENTRY_LIMIT } from "@/lib/entitlement";
-import type { EntryFormValues } from "@/lib/entry-form";
-import { createEntryFormSchema } from "@/lib/schemas/entry";
+import {
+  createEntryFormSchema,
+  type EntryFormValues,
+} from "@/lib/form/entry-form";
+import { buildEntry } from "@/lib/schemas/entry";
 import type { Entry } from "@/lib/types";
 import { selectBottleById } from "@/store/bottles/bottles-slice";
 import { draftDeleted } from "@/store/drafts/drafts-slice";
@@ -44,31 +48,28 @@ export function saveEntry(
   return createWrite(async (context) => {
     const { transaction, state, currentTime } = context;
     const content = parseInput(createEntryFormSchema(currentTime), values);
-    const editedFields = {
-      ...content,
-      bottleId: selectBottleById(state, content.bottleId)?.id ?? null,
-      flightItems: content.flightItems.map((item) => ({ ...item, entryId })),
-    };
     const storedEntry = selectEntryById(state, entryId);
+    const entry: Entry = {
+      ...buildEntry(entryId, content, currentTime.toISOString()),
+      ...(storedEntry && { createdAt: storedEntry.createdAt }),
+      bottleId: selectBottleById(state, content.bottleId)?.id ?? null,
+    };
 
     await deleteDraft(transaction, entryId);
     // An unchanged entry is not rewritten, so an unchanged example stays an example.
-    if (isEqual(storedEntry, { ...storedEntry, ...editedFields }))
+    if (
+      storedEntry &&
+      isEqual(storedEntry, {
+        ...entry,
+        ...pick(storedEntry, ["isExample", "updatedAt"]),
+      })
+    )
       return draftDeleted(entryId);
 
     if (!storedEntry || storedEntry.isExample)
       await assertBelowEntryLimit(context);
-    if (editedFields.bottleId !== (storedEntry?.bottleId ?? null))
-      assertPro(state);
+    if (entry.bottleId !== (storedEntry?.bottleId ?? null)) assertPro(state);
 
-    const updatedAt = currentTime.toISOString();
-    const entry: Entry = {
-      ...editedFields,
-      id: entryId,
-      isExample: false,
-      createdAt: storedEntry?.createdAt ?? updatedAt,
-      updatedAt,
-    };
     if (storedEntry) {
       await updateEntry(transaction, entry);
       return entrySaved({ entry, isNew: false, settings: state.settings });

@@ -6,7 +6,9 @@ import {
 } from "@/db/database";
 import { deleteJournal, readJournal } from "@/db/journal-repository";
 import type { Database } from "@/db/tables";
+import { toCalendarDate } from "@/lib/dates";
 import { getErrorMessage } from "@/lib/errors";
+import { createDraftParser } from "@/lib/form/entry-draft";
 import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
 import { allDataDeleted, journalLoaded } from "@/store/events";
 import { INITIAL_SETTINGS } from "@/store/settings/settings-slice";
@@ -33,7 +35,11 @@ export function loadJournal(): AppThunk<Promise<LoadResult>> {
       try {
         database = createDatabase(await context.openDatabase());
         await prepareDatabase(database);
-        dispatch(journalLoaded(await readJournal(database)));
+        const parseDraftValues = createDraftParser(
+          toCalendarDate(context.getCurrentTime()),
+          context.createId,
+        );
+        dispatch(journalLoaded(await readJournal(database, parseDraftValues)));
       } catch (error) {
         await Promise.allSettled([database?.destroy()]);
         context.reportError(error);

@@ -9,7 +9,11 @@ import {
   useFieldError,
   useFormSelector,
 } from "@/hooks/form/use-validated-form";
-import { createEmptyFlightItem, getGlassName } from "@/lib/flight-form";
+import { getGlassName } from "@/lib/drink/tasting";
+import {
+  createEmptyFlightItem,
+  findNextPosition,
+} from "@/lib/form/flight-form";
 import {
   FLIGHT_LIMIT_MESSAGE,
   MAX_FLIGHT_ITEM_COUNT,
@@ -28,7 +32,10 @@ export function FlightFields({ form }: { form: EntryForm }) {
   function addItem() {
     if (itemIds.length >= MAX_FLIGHT_ITEM_COUNT)
       return showSnackbar(FLIGHT_LIMIT_MESSAGE);
-    const item = createEmptyFlightItem(createId());
+    const item = createEmptyFlightItem(
+      createId(),
+      findNextPosition(form.state.values.flightItems) ?? 1,
+    );
     setAddedItemId(item.id);
     form.setFieldValue("flightItems", (items) => [...items, item]);
   }
@@ -39,7 +46,7 @@ export function FlightFields({ form }: { form: EntryForm }) {
     playHaptic("delete");
     setAddedItemId(null);
     form.setFieldValue("flightItems", (items) => items.toSpliced(index, 1));
-    showSnackbar(`Removed ${getGlassName(index)}`, {
+    showSnackbar(`Removed ${getGlassName(index + 1)}`, {
       onUndo: () =>
         form.setFieldValue("flightItems", (items) =>
           items.toSpliced(index, 0, item),

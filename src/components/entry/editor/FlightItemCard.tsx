@@ -10,7 +10,7 @@ import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
 import { useParentScrollAnchors } from "@/contexts/scroll-anchors-context";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFlightItemScore } from "@/hooks/entry/use-flight-item-score";
-import { getGlassName } from "@/lib/flight-form";
+import { getGlassName } from "@/lib/drink/tasting";
 import { layout } from "@/styles/layout";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
 import { ScoreFields } from "./ScoreFields";
@@ -30,7 +30,7 @@ export function FlightItemCard({
 }: FlightItemCardProps) {
   const { scrollToAnchor } = useParentScrollAnchors();
   const score = useFlightItemScore(form, index);
-  const glassName = getGlassName(index);
+  const glassName = getGlassName(index + 1);
   const path = `flightItems[${index}]` as const;
 
   useEffect(() => {

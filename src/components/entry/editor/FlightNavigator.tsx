@@ -7,7 +7,7 @@ import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFlightItemScore } from "@/hooks/entry/use-flight-item-score";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
-import { getGlassName } from "@/lib/flight-form";
+import { getGlassName } from "@/lib/drink/tasting";
 import { describeScore } from "@/lib/scores";
 import { layout } from "@/styles/layout";
 import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
@@ -25,7 +25,7 @@ function GlassButton({
   return (
     <AppPressable
       role="button"
-      aria-label={`Go to ${getGlassName(index)}`}
+      aria-label={`Go to ${getGlassName(index + 1)}`}
       accessibilityValue={{ text: describeScore(score) }}
       onPress={() => anchors.scrollToAnchor(`flightItems[${index}]`)}
       style={[styles.glass]}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { ScoreSlider } from "@/components/score/ScoreSlider";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormField } from "@/hooks/form/use-validated-form";
-import type { EntryFormValues } from "@/lib/entry-form";
+import type { EntryFormValues } from "@/lib/form/entry-form";
 import {
   SCORE_DIMENSIONS,
   SCORE_LABELS,
