@@ -37,6 +37,17 @@ const importZones = [
     message: "Only services may import native modules.",
   },
   {
+    target: "./src/store/**/*-slice.ts",
+    from: "./src/store/root-reducer.ts",
+    message:
+      "A selector that needs RootState belongs in a *-selectors.ts file.",
+  },
+  {
+    target: "./src/components/ui",
+    from: ["./src/store", "./src/lib/types.ts"],
+    message: "ui components may not use the store or a domain type.",
+  },
+  {
     target: ["./src", "./modules", "./index.tsx"],
     from: "./dev",
     message: "Release code may not import dev/.",

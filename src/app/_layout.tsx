@@ -1,7 +1,7 @@
 import { Stack, ThemeProvider, type ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
 import { FailureScreen } from "@/components/layout/FailureScreen";
-import { useRuntime, useServices } from "@/contexts/runtime-context";
+import { useServices } from "@/contexts/runtime-context";
 import { useEntitlementChecks } from "@/hooks/entitlement/use-entitlement-checks";
 import { useNavigationTheme } from "@/hooks/use-navigation-theme";
 import { useAppSelector } from "@/hooks/use-store";
@@ -29,9 +29,8 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 export default function RootLayout() {
   const onboardingStep = useAppSelector(selectOnboardingStep);
   const navigationTheme = useNavigationTheme();
-  const { indexer } = useRuntime();
+
   useEntitlementChecks();
-  useEffect(() => void indexer.indexLoadedEntries(), [indexer]);
 
   return (
     <ThemeProvider value={navigationTheme}>

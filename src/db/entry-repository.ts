@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { DRINK_FIELDS, type DrinkField } from "@/lib/drink/drink-fields";
-import { compareEntries } from "@/lib/ordering";
+import { extractTexts, isTextList } from "@/lib/json";
 import type { Entry, FlightItem } from "@/lib/types";
 import { insertRows } from "./insert-rows";
 import type { Database, EntryTableRow } from "./tables";
@@ -45,8 +45,8 @@ const ENTRY_JSON = buildJsonObject<Entry>({
   id: null,
   category: null,
   flightCategory: null,
-  flavors: "json(flavors)",
-  tags: "json(tags)",
+  flavors: "json(iif(json_valid(flavors), flavors, 'null'))",
+  tags: "json(iif(json_valid(tags), tags, 'null'))",
   occasion: null,
   location: null,
   notes: null,
@@ -61,22 +61,55 @@ const ENTRY_JSON = buildJsonObject<Entry>({
   ), '[]'))`,
 });
 
-/** Every entry with its flight items, in journal order. */
-export async function listEntries(database: Database): Promise<Entry[]> {
-  const rows = await database
+export type EntryPage = {
+  entries: Entry[];
+  /** The entries in which part of a word list was unreadable. */
+  damagedIds: string[];
+  isLastPage: boolean;
+};
+
+/** Up to pageSize entries that follow previousEntry in journal order, with their flight items. */
+export async function readEntryPage(
+  database: Database,
+  pageSize: number,
+  previousEntry?: Entry,
+): Promise<EntryPage> {
+  let query = database
     .selectFrom("entries")
     .select(sql.raw<string>(ENTRY_JSON).as("entryJson"))
-    .execute();
-  return rows
-    .map(({ entryJson }): Entry => JSON.parse(entryJson))
-    .sort(compareEntries);
+    .orderBy("tastedOn", "desc")
+    .orderBy("createdAt", "desc")
+    .orderBy("id", "desc")
+    .limit(sql.lit(pageSize));
+  if (previousEntry) {
+    const { tastedOn, createdAt, id } = previousEntry;
+    query = query.where(
+      sql<boolean>`(tastedOn, createdAt, id) < (${tastedOn}, ${createdAt}, ${id})`,
+    );
+  }
+
+  const damagedIds: string[] = [];
+  const entries = (await query.execute()).map(({ entryJson }) => {
+    const entry: Entry = JSON.parse(entryJson);
+    if (isTextList(entry.flavors) && isTextList(entry.tags)) return entry;
+    damagedIds.push(entry.id);
+    return {
+      ...entry,
+      flavors: extractTexts(entry.flavors),
+      tags: extractTexts(entry.tags),
+    };
+  });
+  return { entries, damagedIds, isLastPage: entries.length < pageSize };
 }
 
-export async function countOwnEntries(database: Database): Promise<number> {
+export async function countEntries(
+  database: Database,
+  { isExample }: Pick<Entry, "isExample">,
+): Promise<number> {
   const { entryCount } = await database
     .selectFrom("entries")
     .select((builder) => builder.fn.countAll<number>().as("entryCount"))
-    .where("isExample", "=", 0)
+    .where("isExample", "=", Number(isExample))
     .executeTakeFirstOrThrow();
   return entryCount;
 }

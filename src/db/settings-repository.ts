@@ -1,3 +1,4 @@
+import { extractTexts, parseJson } from "@/lib/json";
 import type { Settings } from "@/lib/types";
 import type { Database } from "./tables";
 
@@ -16,7 +17,7 @@ export async function readSettings(database: Database): Promise<Settings> {
     .executeTakeFirstOrThrow();
   return {
     ...row,
-    recentSearches: JSON.parse(row.recentSearches),
+    recentSearches: extractTexts(parseJson(row.recentSearches)),
     proActive: row.proActive === 1,
     examplesLoaded: row.examplesLoaded === 1,
   };

@@ -1,12 +1,22 @@
+type Cache<Key, Value> = {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+};
+
+export function getOrCreate<Key, Value>(
+  cache: Cache<Key, Value>,
+  key: Key,
+  createValue: (key: Key) => NoInfer<Value>,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) cache.set(key, (value = createValue(key)));
+  return value;
+}
+
 /** Caches one result per argument for as long as the argument lives. Records are immutable, so a changed one is a new key. */
 export function memoizeByObject<Argument extends object, Result>(
   computeResult: (argument: Argument) => Result,
 ): (argument: Argument) => Result {
   const results = new WeakMap<Argument, Result>();
-  return (argument) => {
-    let result = results.get(argument);
-    if (result === undefined)
-      results.set(argument, (result = computeResult(argument)));
-    return result;
-  };
+  return (argument) => getOrCreate(results, argument, computeResult);
 }

@@ -51,18 +51,18 @@ export function findInsertionIndex<Item>(
   return low;
 }
 
-/** The first count items in compare order, without sorting all of them. */
+/** The first maxCount items in compare order, without sorting all of them. */
 export function takeFirstSorted<Item>(
   items: Iterable<Item>,
-  count: number,
+  maxCount: number,
   compare: Comparator<Item>,
 ): Item[] {
   const firstItems: Item[] = [];
   for (const item of items) {
     const index = findInsertionIndex(firstItems, item, compare);
-    if (index >= count) continue;
+    if (index >= maxCount) continue;
     firstItems.splice(index, 0, item);
-    firstItems.splice(count);
+    firstItems.splice(maxCount);
   }
   return firstItems;
 }

@@ -22,11 +22,11 @@ export function formatNumber(value: number): string {
 }
 
 export function formatCount(
-  count: number,
+  itemCount: number,
   singular: string,
   plural = `${singular}s`,
 ): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(itemCount)} ${itemCount === 1 ? singular : plural}`;
 }
 
 /** Joins the non-empty parts with a middle dot. */
@@ -46,15 +46,19 @@ export function compareNames(
   return collator.compare(left.name, right.name);
 }
 
-const MAX_QUOTED_NAME_LENGTH = 40;
+const MAX_SHORT_NAME_LENGTH = 40;
 
-/** name in quotes for a message. A long one loses its middle, because similar names differ at either end. */
-export function quoteName(name: string): string {
+/** A long name loses its middle, because similar names differ at either end. */
+export function shortenName(name: string): string {
   const characters = Array.from(name);
-  const excessLength = characters.length - MAX_QUOTED_NAME_LENGTH;
+  const excessLength = characters.length - MAX_SHORT_NAME_LENGTH;
   if (excessLength > 0)
-    characters.splice(MAX_QUOTED_NAME_LENGTH / 2, excessLength + 1, "…");
-  return `“${characters.join("")}”`;
+    characters.splice(MAX_SHORT_NAME_LENGTH / 2, excessLength + 1, "…");
+  return characters.join("");
+}
+
+export function quoteName(name: string): string {
+  return `“${shortenName(name)}”`;
 }
 
 export function describeDeletion({ name }: { name: string }): string {

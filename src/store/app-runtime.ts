@@ -1,9 +1,10 @@
 import { configureStore } from "@reduxjs/toolkit";
 import type { AppServices } from "@/services/app-services";
-import { createPendingDraftsMiddleware } from "@/store/drafts/pending-drafts-middleware";
+import { createDraftWriter } from "@/store/drafts/draft-writer";
 import { createJournalIndexer } from "@/store/history/journal-indexer";
 import { rootReducer } from "./root-reducer";
 import { createThunkContext } from "./thunk-context";
+import type { WriteResult } from "./write-result";
 
 /**
  * The objects that live as long as the process. An entry point creates them outside
@@ -11,7 +12,9 @@ import { createThunkContext } from "./thunk-context";
  */
 export function createAppRuntime(services: AppServices) {
   const context = createThunkContext(services);
-  const indexer = createJournalIndexer(context);
+  const draftWriter = createDraftWriter((thunk): Promise<WriteResult> =>
+    store.dispatch(thunk),
+  );
   const store = configureStore({
     reducer: rootReducer,
     devTools: false,
@@ -21,9 +24,14 @@ export function createAppRuntime(services: AppServices) {
         // Both development checks traverse the whole journal on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createPendingDraftsMiddleware(context), indexer.middleware),
+      }).concat(draftWriter.middleware),
   });
-  return { services, store, indexer };
+  return {
+    services,
+    store,
+    draftWriter,
+    indexer: createJournalIndexer(store, context),
+  };
 }
 
 export type AppRuntime = ReturnType<typeof createAppRuntime>;

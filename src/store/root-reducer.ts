@@ -1,8 +1,8 @@
 import { combineSlices } from "@reduxjs/toolkit";
 import { bottlesSlice } from "@/store/bottles/bottles-slice";
+import { clockSlice } from "@/store/clock/clock-slice";
 import { collectionsSlice } from "@/store/collections/collections-slice";
 import { draftsSlice } from "@/store/drafts/drafts-slice";
-import { entitlementSlice } from "@/store/entitlement/entitlement-slice";
 import { entriesReducer } from "@/store/entries/entries-slice";
 import { filtersSlice } from "@/store/filters/filters-slice";
 import { journalSlice } from "@/store/journal/journal-slice";
@@ -14,7 +14,7 @@ export const rootReducer = combineSlices(
   bottlesSlice,
   collectionsSlice,
   settingsSlice,
-  entitlementSlice,
+  clockSlice,
   filtersSlice,
   journalSlice,
 );

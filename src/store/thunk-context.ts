@@ -1,7 +1,6 @@
 import type { ThunkAction, UnknownAction } from "@reduxjs/toolkit";
 import { Mutex } from "async-mutex";
 import type { Database } from "@/db/tables";
-import type { EntryFormValues } from "@/lib/form/entry-form";
 import type { AppServices } from "@/services/app-services";
 import type { RootState } from "./root-reducer";
 
@@ -10,8 +9,7 @@ export type ThunkContext = AppServices & {
   /** Null until loadJournal succeeds. */
   database: Database | null;
   writeMutex: Mutex;
-  /** Unwritten form values by entry id; null requests the draft's deletion. */
-  pendingDrafts: Map<string, EntryFormValues | null>;
+
   /** Identifies the latest entitlement query, so that an older result is discarded. */
   entitlementSequenceNumber: number;
 };
@@ -28,7 +26,7 @@ export function createThunkContext(services: AppServices): ThunkContext {
     ...services,
     database: null,
     writeMutex: new Mutex(),
-    pendingDrafts: new Map(),
+
     entitlementSequenceNumber: 0,
   };
 }

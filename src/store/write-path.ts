@@ -4,10 +4,9 @@ import { truncateWriteAheadLog } from "@/db/database";
 import { writeSettings } from "@/db/settings-repository";
 import type { Database } from "@/db/tables";
 import type { Settings } from "@/lib/types";
-import {
-  entitlementEvaluated,
-  selectIsPro,
-} from "@/store/entitlement/entitlement-slice";
+import { readClock } from "@/store/clock/clock-thunks";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
+import { loadRemainingEntries } from "@/store/journal/load-remaining-entries";
 import type { RootState } from "./root-reducer";
 import { getDatabase, type AppThunk, type ThunkContext } from "./thunk-context";
 import {
@@ -18,36 +17,35 @@ import {
 
 export type WriteThunk = AppThunk<Promise<WriteResult>>;
 
-export type WriteContext = Pick<ThunkContext, "createId" | "pendingDrafts"> & {
+export type WriteContext = Pick<ThunkContext, "createId"> & {
   transaction: Database;
   /** Equal to the database, because writes run one at a time. */
   state: RootState;
   currentTime: Date;
 };
 
+type TransactionBody = (context: WriteContext) => Promise<UnknownAction | null>;
+
 /**
- * The only way to change stored data: runs write in one transaction, then
+ * The only way to change stored data: calls runStatements in one transaction, then
  * dispatches the action that it returns. A failure changes neither.
  */
-export function createWrite(
-  write: (context: WriteContext) => Promise<UnknownAction | null>,
-): WriteThunk {
+export function createWrite(runStatements: TransactionBody): WriteThunk {
   return (dispatch, getState, context) =>
     context.writeMutex.runExclusive(async () => {
-      const { createId, pendingDrafts } = context;
-      const currentTime = context.getCurrentTime();
-      dispatch(entitlementEvaluated(currentTime.getTime()));
+      const { createId } = context;
+      const currentTime = dispatch(readClock());
       let action;
       try {
+        await dispatch(loadRemainingEntries());
         action = await getDatabase(context)
           .transaction()
           .execute((transaction) =>
-            write({
+            runStatements({
               transaction,
               state: getState(),
               currentTime,
               createId,
-              pendingDrafts,
             }),
           );
       } catch (error) {
@@ -75,12 +73,10 @@ export function assertPro(state: RootState): void {
     throw new WriteRejectedError("pro-required", "This needs Palatebook Pro.");
 }
 
-export function createProWrite(
-  write: Parameters<typeof createWrite>[0],
-): WriteThunk {
+export function createProWrite(runStatements: TransactionBody): WriteThunk {
   return createWrite((context) => {
     assertPro(context.state);
-    return write(context);
+    return runStatements(context);
   });
 }
 

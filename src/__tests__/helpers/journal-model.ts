@@ -11,11 +11,6 @@ import {
   setMembership,
 } from "@/store/collections/collection-thunks";
 import {
-  discardDraft,
-  flushDraft,
-  stageDraft,
-} from "@/store/drafts/draft-thunks";
-import {
   purchasePlan,
   restorePurchases,
 } from "@/store/entitlement/entitlement-thunks";
@@ -64,7 +59,9 @@ export function projectState({
     exampleIds: new Set(
       entries.filter(({ isExample }) => isExample).map(({ id }) => id),
     ),
-    drafts: projectEntities(drafts, ({ values }) => values),
+    drafts: new Map(
+      drafts.storedDrafts.map(({ entryId, values }) => [entryId, values]),
+    ),
     quantities: projectEntities(bottles, ({ quantity }) => quantity),
     collections: projectEntities(collections, ({ name, entryIds }) => ({
       name,
@@ -160,15 +157,15 @@ export function listCommands(model, app, pickItem) {
     },
     writeDraft: {
       weight: 30,
-      thunk(dispatch) {
-        dispatch(stageDraft(entryId, draftValues));
-        return dispatch(flushDraft(entryId));
+      thunk() {
+        app.draftWriter.stageDraft(entryId, draftValues);
+        return app.draftWriter.flushDraft(entryId);
       },
       updateModel: () => model.drafts.set(entryId, draftValues),
     },
     discardDraft: {
       weight: 15,
-      thunk: discardDraft(entryId),
+      thunk: () => app.draftWriter.discardDraft(entryId),
       updateModel: () => model.drafts.delete(entryId),
     },
     loadExamples: {

@@ -1,9 +1,10 @@
+import { keyBy } from "es-toolkit/array";
 import { createBillingService } from "@/services/billing/create-billing-service";
 import { STORE_CATALOGS } from "@/services/billing/store-catalog";
 import { deviceScreenReader } from "@/services/screen-reader";
 import { createAppRuntime } from "@/store/app-runtime";
 import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";
-import { loadJournal } from "@/store/journal/journal-thunks";
+import { completeJournalLoad, loadJournal } from "@/store/journal/load-thunks";
 import { createFakeStore } from "../../../dev/billing.fake";
 import { generateEntries } from "../../../dev/generate-entries";
 import { seedDatabase } from "../../../dev/seed-database";
@@ -63,8 +64,9 @@ export async function createTestEnvironment({
 /** A new store on the environment's database, as after a restart. */
 export async function launchStore(environment) {
   const { store, ...runtime } = createAppRuntime(environment.services);
-  const loadResult = await store.dispatch(loadJournal());
-  return { ...environment, ...store, ...runtime, loadResult };
+  await store.dispatch(loadJournal());
+  await store.dispatch(completeJournalLoad());
+  return { ...environment, ...store, ...runtime };
 }
 
 export async function createTestStore(options?) {
@@ -83,7 +85,7 @@ export function selectStoredState({
   return {
     entries,
     settings,
-    drafts: drafts.entities,
+    drafts: keyBy(drafts.storedDrafts, ({ entryId }) => entryId),
     bottles: bottles.entities,
     collections: collections.entities,
   };

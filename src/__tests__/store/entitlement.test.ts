@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { createDeviceServices } from "@/services/device-services";
-import { selectProStatus } from "@/store/entitlement/entitlement-slice";
+import { selectProStatus } from "@/store/entitlement/entitlement-selectors";
 import {
   checkEntitlement,
   purchasePlan,

@@ -20,6 +20,8 @@ const TIMEOUT_PER_STEP_MS = 200;
 it(
   `keeps the model, the store and the database equal over ${STEP_COUNT} random writes with SQL failures`,
   async () => {
+    // The timers never advance, so the draft writer retries nothing between steps.
+    jest.useFakeTimers();
     const random = alea(RANDOM_SEED);
     const pickItem = (items) => items[Math.floor(random() * items.length)];
     const model = createModel();
@@ -74,6 +76,7 @@ it(
         app.database.queryRows("select id from entries where not isExample")
           .length,
       ).toBeLessThanOrEqual(maxOwnEntryCount);
+      jest.clearAllTimers();
       if (random() < RESTART_PROBABILITY) app = restartedApp;
     }
 

@@ -12,10 +12,10 @@ import {
 import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";
 import { saveEntry } from "@/store/entries/entry-thunks";
 import { exportJournal } from "@/store/export/export-thunks";
+import { selectFilteredEntries } from "@/store/filters/filter-selectors";
 import {
   categoryFilterToggled,
   collectionFilterToggled,
-  selectFilteredEntries,
 } from "@/store/filters/filters-slice";
 import {
   deleteAllData,

@@ -1,7 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import { EntryDetailScreen } from "@/components/entry/detail/EntryDetailScreen";
+import { JournalLoadingScreen } from "@/components/layout/JournalLoadingScreen";
+import { useIsEntryLoading } from "@/hooks/entry/use-is-entry-loading";
 
 export default function EntryDetailRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EntryDetailScreen key={id} entryId={id} />;
+  const isLoading = useIsEntryLoading(id);
+  return isLoading ? (
+    <JournalLoadingScreen />
+  ) : (
+    <EntryDetailScreen key={id} entryId={id} />
+  );
 }

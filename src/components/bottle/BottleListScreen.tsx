@@ -11,7 +11,7 @@ import {
   selectBottles,
   selectLastAddedBottleId,
 } from "@/store/bottles/bottles-slice";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { BottleFilterBar } from "./BottleFilterBar";
 import { CellarBottleRow } from "./CellarBottleRow";
 

@@ -10,7 +10,7 @@ import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { formatCalendarDate } from "@/lib/dates";
 import { joinParts } from "@/lib/text";
 import type { Bottle } from "@/lib/types";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { selectBottleEntries } from "@/store/entries/entries-slice";
 import { QuantityBadge } from "./QuantityBadge";
 

@@ -20,7 +20,7 @@ import {
   selectCollectionById,
   selectCollectionEntries,
 } from "@/store/collections/collections-slice";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { layout } from "@/styles/layout";
 import { CollectionNameDialog } from "./CollectionNameDialog";
 

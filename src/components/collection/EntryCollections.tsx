@@ -11,7 +11,7 @@ import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { setMembership } from "@/store/collections/collection-thunks";
 import { selectCollections } from "@/store/collections/collections-slice";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { CollectionNameDialog } from "./CollectionNameDialog";
 
 /** The collections that contain an entry, and the picker that changes them. */

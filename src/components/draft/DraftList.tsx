@@ -1,28 +1,20 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
-import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
 import { AppButton } from "@/components/ui/AppButton";
-import { AppIconButton } from "@/components/ui/AppIconButton";
-import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { useAppSelector } from "@/hooks/use-store";
-import { useWrite } from "@/hooks/use-write";
-import { formatCalendarDate } from "@/lib/dates";
-import type { EntryDraft } from "@/lib/form/entry-draft";
-import { discardDraft } from "@/store/drafts/draft-thunks";
+import { useFocusedSelector } from "@/hooks/use-store";
 import { selectDrafts } from "@/store/drafts/drafts-slice";
 import { layout } from "@/styles/layout";
+import { DraftRow } from "./DraftRow";
 
-function getDraftTitle({ values }: EntryDraft): string {
-  return values.name.trim() || `Unnamed ${values.category}`;
-}
+const COLLAPSED_DRAFT_COUNT = 2;
 
 export function DraftList() {
-  const drafts = useAppSelector(selectDrafts);
-  const runWrite = useWrite();
-  const [draftToDiscard, setDraftToDiscard] = useState<EntryDraft | null>(null);
+  const drafts = useFocusedSelector(selectDrafts);
+  const [isExpanded, setIsExpanded] = useState(false);
   if (drafts.length === 0) return null;
+  const hiddenCount = drafts.length - COLLAPSED_DRAFT_COUNT;
+
   return (
     <View style={layout.screenContent}>
       <SectionCard
@@ -31,40 +23,20 @@ export function DraftList() {
         }
         isList
       >
-        {drafts.map((draft) => (
-          <LabeledRow
-            key={draft.entryId}
-            title={getDraftTitle(draft)}
-            description={formatCalendarDate(draft.values.tastedOn)}
-            trailingActions={
-              <>
-                <AppIconButton
-                  icon="trash-can-outline"
-                  label={`Discard ${getDraftTitle(draft)}`}
-                  onPress={() => setDraftToDiscard(draft)}
-                />
-                <AppButton
-                  accessibilityLabel={`Resume ${getDraftTitle(draft)}`}
-                  onPress={() =>
-                    router.navigate(`/entries/${draft.entryId}/edit`)
-                  }
-                >
-                  Resume
-                </AppButton>
-              </>
-            }
-          />
-        ))}
+        {drafts
+          .slice(0, isExpanded ? undefined : COLLAPSED_DRAFT_COUNT)
+          .map((draft) => (
+            <DraftRow key={draft.entryId} draft={draft} />
+          ))}
+        {hiddenCount > 0 && (
+          <AppButton
+            icon={isExpanded ? "chevron-up" : "chevron-down"}
+            onPress={() => setIsExpanded(!isExpanded)}
+          >
+            {isExpanded ? "Show fewer" : `Show ${hiddenCount} more`}
+          </AppButton>
+        )}
       </SectionCard>
-      {draftToDiscard && (
-        <ConfirmationDialog
-          title="Discard this draft?"
-          message={`What you haven’t saved in “${getDraftTitle(draftToDiscard)}” will be lost.`}
-          confirmLabel="Discard"
-          onConfirm={() => runWrite(discardDraft(draftToDiscard.entryId))}
-          onClose={() => setDraftToDiscard(null)}
-        />
-      )}
     </View>
   );
 }

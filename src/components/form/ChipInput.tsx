@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { AppChip } from "@/components/ui/AppChip";
 import { TextField } from "@/components/ui/TextField";
-import { suggestWords, type WordCandidate } from "@/lib/history/suggestions";
+import { suggestWords } from "@/lib/history/value-suggestions";
 import {
   commitPendingWords,
   countWordSeparators,
@@ -20,7 +20,7 @@ const INPUT_LABELS: Record<WordField, string> = {
 type ChipInputProps = {
   field: WordField;
   value: WordListValue;
-  candidates: WordCandidate[];
+  candidates: string[];
   onChange: (value: WordListValue) => void;
 };
 

@@ -12,10 +12,8 @@ import { useWrite } from "@/hooks/use-write";
 import { describeDeletion } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import { deleteEntry } from "@/store/entries/entry-thunks";
-import {
-  selectFilteredEntries,
-  selectFilters,
-} from "@/store/filters/filters-slice";
+import { selectFilteredEntries } from "@/store/filters/filter-selectors";
+import { selectFilters } from "@/store/filters/filters-slice";
 import { FilterChips } from "./FilterChips";
 import { JournalEmptyView } from "./JournalEmptyView";
 import { JournalListHeader } from "./JournalListHeader";

@@ -5,10 +5,11 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type PropsWithChildren } from "react";
 import { useAppDispatch } from "@/hooks/use-store";
 import {
+  completeJournalLoad,
   loadJournal,
   type LoadFailure,
   type LoadResult,
-} from "@/store/journal/journal-thunks";
+} from "@/store/journal/load-thunks";
 import { SERIF_FONT_FAMILY } from "@/styles/tokens";
 import { FailureScreen } from "./FailureScreen";
 
@@ -34,6 +35,13 @@ export function LaunchGate({ children }: PropsWithChildren) {
   useEffect(() => {
     if (result === null) void dispatch(loadJournal()).then(setResult);
   }, [dispatch, result]);
+
+  useEffect(() => {
+    if (!isSettled || !result.ok) return;
+    void dispatch(completeJournalLoad()).then(
+      (finalResult) => finalResult.ok || setResult(finalResult),
+    );
+  }, [dispatch, isSettled, result]);
 
   useEffect(() => {
     if (isSettled) hideSplashScreen();

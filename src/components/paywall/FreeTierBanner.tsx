@@ -3,7 +3,7 @@ import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useAppSelector } from "@/hooks/use-store";
 import { UNCONFIRMED_SUBSCRIPTION_MESSAGE } from "@/lib/entitlement";
-import { selectProStatus } from "@/store/entitlement/entitlement-slice";
+import { selectProStatus } from "@/store/entitlement/entitlement-selectors";
 
 type FreeTierBannerProps = {
   icon?: string;

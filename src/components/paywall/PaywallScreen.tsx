@@ -17,7 +17,7 @@ import {
   UNCONFIRMED_SUBSCRIPTION_MESSAGE,
 } from "@/lib/entitlement";
 import type { PlanId } from "@/services/billing/billing-service";
-import { selectProStatus } from "@/store/entitlement/entitlement-slice";
+import { selectProStatus } from "@/store/entitlement/entitlement-selectors";
 import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
 import { BILLING_MESSAGES } from "./billing-messages";

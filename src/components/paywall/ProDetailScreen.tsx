@@ -3,7 +3,7 @@ import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { AppIconButton } from "@/components/ui/AppIconButton";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { FreeTierBanner } from "./FreeTierBanner";
 
 type ProDetailScreenProps = {

@@ -3,7 +3,7 @@ import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { EmptyListView } from "@/components/ui/EmptyListView";
 import { useAppSelector } from "@/hooks/use-store";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { FreeTierBanner } from "./FreeTierBanner";
 import { LockedPreview } from "./LockedPreview";
 

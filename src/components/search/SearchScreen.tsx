@@ -9,10 +9,8 @@ import { SearchInput } from "@/components/ui/SearchInput";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { filterEntries, parseQuery } from "@/lib/search/entry-search";
-import {
-  selectFilteredEntries,
-  selectFilters,
-} from "@/store/filters/filters-slice";
+import { selectFilteredEntries } from "@/store/filters/filter-selectors";
+import { selectFilters } from "@/store/filters/filters-slice";
 import { recordSearch } from "@/store/settings/settings-thunks";
 import { SearchShortcuts } from "./SearchShortcuts";
 

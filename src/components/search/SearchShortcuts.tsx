@@ -5,7 +5,7 @@ import { EmptyListView } from "@/components/ui/EmptyListView";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import { useAppSelector } from "@/hooks/use-store";
-import { findTopTags } from "@/lib/history/suggestions";
+import { findTopTags } from "@/lib/history/value-suggestions";
 import { selectRecentSearches } from "@/store/settings/settings-slice";
 import { layout } from "@/styles/layout";
 

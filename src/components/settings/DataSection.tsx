@@ -3,7 +3,7 @@ import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
-import { selectHasExamples } from "@/store/entries/entries-slice";
+import { selectHasExamples } from "@/store/entries/entry-selectors";
 import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
 import { DeleteAllDialog } from "./DeleteAllDialog";
 import { ExportRow } from "./ExportRow";

@@ -8,7 +8,7 @@ import { LabeledRow } from "@/components/ui/LabeledRow";
 import { useExport } from "@/hooks/export/use-export";
 import { useAppSelector } from "@/hooks/use-store";
 import { formatCount } from "@/lib/text";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { layout } from "@/styles/layout";
 
 export function ExportRow() {

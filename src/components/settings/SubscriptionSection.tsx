@@ -10,9 +10,9 @@ import {
   formatEntryUsage,
   UNCONFIRMED_SUBSCRIPTION_MESSAGE,
 } from "@/lib/entitlement";
-import { selectProStatus } from "@/store/entitlement/entitlement-slice";
+import { selectProStatus } from "@/store/entitlement/entitlement-selectors";
 import { restorePurchases } from "@/store/entitlement/entitlement-thunks";
-import { selectOwnEntryCount } from "@/store/entries/entries-slice";
+import { selectOwnEntryCount } from "@/store/entries/entry-selectors";
 
 export function SubscriptionSection() {
   const dispatch = useAppDispatch();

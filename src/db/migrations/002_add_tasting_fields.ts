@@ -88,6 +88,9 @@ export async function addTastingFields(
         .raw(`alter table ${table} add column ${column}`)
         .execute(database);
   }
+  await sql`create index entries_in_journal_order on entries (tastedOn, createdAt, id)`.execute(
+    database,
+  );
   await sql`update flight_items set (producer, year) =
     (select producer, year from entries where entries.id = flight_items.entryId)`.execute(
     database,

@@ -1,61 +1,50 @@
-import isEqual from "fast-deep-equal";
-import { useEffect, useEffectEvent, useRef } from "react";
+import type { AnyFormApi } from "@tanstack/react-form";
+import { useEffect } from "react";
+import { useRuntime } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
-import type { ValidatedForm } from "@/hooks/form/use-validated-form";
 import { useAppStateChange } from "@/hooks/use-app-state-change";
-import { useAppDispatch } from "@/hooks/use-store";
-import type { EntryFormValues } from "@/lib/form/entry-form";
-import { flushDraft, stageDraft } from "@/store/drafts/draft-thunks";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectDraftFailureMessage } from "@/store/drafts/drafts-slice";
 import type { EditorSession } from "@/store/entries/editor-session";
 
-// A throttle, not a debounce: continuous typing is also written at this interval.
-const FLUSH_INTERVAL_MS = 400;
+const FAILURE_TOPIC = "draft-failure";
 
-/** Stores the form as a draft shortly after each change, on backgrounding and on unmount. */
+/** Stages each change of the form with the draft writer, and flushes on backgrounding and on unmount. */
 export function useDraftAutosave(
-  form: ValidatedForm<EntryFormValues>,
-  session: EditorSession,
+  { store: formStore }: Pick<AnyFormApi, "store">,
+  { entryId, isResumed }: EditorSession,
   isEnabled: boolean,
 ): void {
-  const dispatch = useAppDispatch();
-  const { showSnackbar } = useSnackbar();
-  const isFailingRef = useRef(false);
-  const formStore = form.store;
-
-  async function writeDraft() {
-    const result = await dispatch(flushDraft(session.entryId));
-    if (!result.ok && !isFailingRef.current) showSnackbar(result.message);
-    isFailingRef.current = !result.ok;
-  }
-  const writeDraftFromEffect = useEffectEvent(writeDraft);
+  const { draftWriter } = useRuntime();
+  const { showSnackbar, dismissSnackbar } = useSnackbar();
+  const failureMessage = useAppSelector((state) =>
+    selectDraftFailureMessage(state, entryId),
+  );
 
   useEffect(() => {
     if (!isEnabled) return;
     let stagedValues = formStore.state.values;
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
-
-    function flushStagedValues() {
-      clearTimeout(timeoutId);
-      timeoutId = undefined;
-      void writeDraftFromEffect();
-    }
-
-    const subscription = formStore.subscribe(({ values }) => {
+    const subscription = formStore.subscribe(({ values, isDefaultValue }) => {
       if (values === stagedValues) return;
       stagedValues = values;
-      const isUnsaved =
-        session.isResumed || !isEqual(values, session.initialValues);
-      dispatch(stageDraft(session.entryId, isUnsaved ? values : null));
-      if (timeoutId === undefined)
-        timeoutId = setTimeout(flushStagedValues, FLUSH_INTERVAL_MS);
+      draftWriter.stageDraft(
+        entryId,
+        isResumed || !isDefaultValue ? values : null,
+      );
     });
     return () => {
       subscription.unsubscribe();
-      flushStagedValues();
+      void draftWriter.flushDraft(entryId);
     };
-  }, [dispatch, formStore, isEnabled, session]);
+  }, [draftWriter, entryId, formStore, isEnabled, isResumed]);
+
+  useEffect(() => {
+    if (!failureMessage) return;
+    showSnackbar(failureMessage, { topic: FAILURE_TOPIC });
+    return () => dismissSnackbar(FAILURE_TOPIC);
+  }, [dismissSnackbar, failureMessage, showSnackbar]);
 
   useAppStateChange((status) => {
-    if (status !== "active") void writeDraft();
+    if (status !== "active") void draftWriter.flushDraft(entryId);
   });
 }

@@ -5,7 +5,7 @@ import { navigateBack } from "@/hooks/navigate-back";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import type { Plan, PlanId } from "@/services/billing/billing-service";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import {
   checkEntitlement,
   purchasePlan,

@@ -2,7 +2,7 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
 import { Keyboard } from "react-native";
 import { useAppStore } from "@/hooks/use-store";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
 
 /**

@@ -1,28 +1,25 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { useServices } from "@/contexts/runtime-context";
+import { useRuntime, useServices } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
 import { useDraftAutosave } from "@/hooks/draft/use-draft-autosave";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useEditorForm } from "@/hooks/form/use-editor-form";
 import type { ValidatedForm } from "@/hooks/form/use-validated-form";
 import { useAppStore } from "@/hooks/use-store";
-import { useWrite } from "@/hooks/use-write";
 import { formatEntryUsage } from "@/lib/entitlement";
 import {
   createEntryFormSchema,
   hasInactiveValues,
   type EntryFormValues,
 } from "@/lib/form/entry-form";
-import { discardDraft, flushDraft } from "@/store/drafts/draft-thunks";
 import {
   selectCanAddEntry,
   selectIsPro,
-} from "@/store/entitlement/entitlement-slice";
+} from "@/store/entitlement/entitlement-selectors";
 import type { EditorSession } from "@/store/entries/editor-session";
-import { selectOwnEntryCount } from "@/store/entries/entries-slice";
+import { selectOwnEntryCount } from "@/store/entries/entry-selectors";
 import { saveEntry } from "@/store/entries/entry-thunks";
-import type { WriteThunk } from "@/store/write-path";
 
 export type EntryForm = ValidatedForm<EntryFormValues>;
 
@@ -36,7 +33,7 @@ export function useEntryEditor(session: EditorSession) {
   const { createId } = useServices();
   const requireAccess = useProGate();
   const { showSnackbar } = useSnackbar();
-  const runWrite = useWrite();
+  const { draftWriter } = useRuntime();
   const [unconfirmedDestination, setUnconfirmedDestination] =
     useState<SaveDestination | null>(null);
   const { form, anchors, leaveGuard, isSaving, validateForm, saveForm } =
@@ -79,10 +76,6 @@ export function useEntryEditor(session: EditorSession) {
     if (await validateForm()) setUnconfirmedDestination(destination);
   }
 
-  async function leaveAfterWrite(write: WriteThunk) {
-    if (await runWrite(write)) leaveGuard.confirmLeave();
-  }
-
   return {
     form,
     anchors,
@@ -93,7 +86,9 @@ export function useEntryEditor(session: EditorSession) {
     /** Set while a save that would drop scores or flight items awaits confirmation. */
     unconfirmedDestination,
     cancelSave: () => setUnconfirmedDestination(null),
-    leaveWithDraft: () => leaveAfterWrite(flushDraft(entryId)),
-    leaveWithoutDraft: () => leaveAfterWrite(discardDraft(entryId)),
+    leaveWithDraft: () =>
+      draftWriter.flushDraft(entryId).then(leaveGuard.confirmLeave),
+    leaveWithoutDraft: () =>
+      draftWriter.discardDraft(entryId).then(leaveGuard.confirmLeave),
   };
 }

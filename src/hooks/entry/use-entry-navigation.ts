@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { useServices } from "@/contexts/runtime-context";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import type { Entry } from "@/lib/types";
-import { selectCanAddEntry } from "@/store/entitlement/entitlement-slice";
+import { selectCanAddEntry } from "@/store/entitlement/entitlement-selectors";
 import type { PrefillSource } from "@/store/entries/editor-session";
 
 /** Opens the entry editor, through the paywall when saving would pass the free limit. */

@@ -1,73 +1,140 @@
-import type { EntryCategory } from "@/lib/categories";
+import type { DrinkCategory } from "@/lib/categories";
+import type { Drink } from "@/lib/drink/drink-fields";
+import {
+  listTastings,
+  summarizeEntry,
+  type Tasting,
+} from "@/lib/drink/tasting";
 import { foldText } from "@/lib/fold-text";
+import { getOrCreate } from "@/lib/memoize";
 import type { Entry } from "@/lib/types";
 import type { WordField } from "@/lib/word-list";
-import { addUsage, removeUsage, type UsageTable } from "./usage-table";
+import { updateUsageTable, type UsageTable } from "./usage-table";
 
 export type LineField = "producer" | "occasion" | "location";
 
-/** The "flight" word tables hold the words of every category; "allTags" includes examples. */
+/** The "all" word tables hold the words of every category; "topTags" includes examples. */
 type TableName =
-  "drink" | "allTags" | LineField | `${WordField}.${EntryCategory}`;
+  "drink" | "topTags" | LineField | `${WordField}.${DrinkCategory | "all"}`;
 
-/** A mutable index of the values in the journal, updated one entry at a time. */
+/** The distinct values in entries. It is immutable, and depends on nothing but entries. */
 export type HistoryIndex = {
-  entriesById: Map<string, Entry>;
+  entries: readonly Entry[];
   tables: Partial<Record<TableName, UsageTable>>;
 };
 
-export function createHistoryIndex(): HistoryIndex {
-  return { entriesById: new Map(), tables: {} };
-}
+export const EMPTY_HISTORY_INDEX: HistoryIndex = { entries: [], tables: {} };
 
 export function getUsageTable(
   index: HistoryIndex,
   tableName: TableName,
 ): UsageTable {
-  return (index.tables[tableName] ??= new Map());
+  return index.tables[tableName] ?? new Map();
 }
 
 export function getDrinkKey({
   name,
   producer,
-}: Pick<Entry, "name" | "producer">): string {
+}: Pick<Drink, "name" | "producer">): string {
   return foldText(`${name}\n${producer ?? ""}`);
 }
 
 function visitUsages(
   entry: Entry,
-  visitUsage: (tableName: TableName, key: string, text: string) => void,
+  visitUsage: (tableName: TableName, key: string, tasting: Tasting) => void,
 ): void {
-  for (const tag of entry.tags) visitUsage("allTags", tag, tag);
+  const summary = summarizeEntry(entry);
+  for (const tag of entry.tags) visitUsage("topTags", tag, summary);
   if (entry.isExample) return;
-  const isDrink = entry.category !== "flight";
-  if (isDrink) visitUsage("drink", getDrinkKey(entry), entry.name);
-  for (const field of ["producer", "occasion", "location"] as const) {
+
+  for (const tasting of new Set([summary, ...listTastings(entry)])) {
+    if (tasting.isDrink) visitUsage("drink", getDrinkKey(tasting), tasting);
+    if (tasting.producer)
+      visitUsage("producer", foldText(tasting.producer), tasting);
+  }
+  for (const field of ["occasion", "location"] as const) {
     const text = entry[field];
-    if (text) visitUsage(field, foldText(text), text);
+    if (text) visitUsage(field, foldText(text), summary);
   }
   for (const field of ["flavors", "tags"] as const) {
     for (const word of entry[field]) {
-      visitUsage(`${field}.flight`, word, word);
-      if (isDrink) visitUsage(`${field}.${entry.category}`, word, word);
+      visitUsage(`${field}.all`, word, summary);
+      if (summary.category)
+        visitUsage(`${field}.${summary.category}`, word, summary);
     }
   }
 }
 
-export function removeFromHistory(index: HistoryIndex, entryId: string): void {
-  const entry = index.entriesById.get(entryId);
-  if (!entry) return;
-  index.entriesById.delete(entryId);
-  visitUsages(entry, (tableName, key) =>
-    removeUsage(getUsageTable(index, tableName), key, entry),
+/** The entries that only one array contains, by identity. */
+function diffEntries(
+  oldEntries: readonly Entry[],
+  newEntries: readonly Entry[],
+) {
+  const maxCommonCount = Math.min(oldEntries.length, newEntries.length);
+  let prefixCount = 0;
+  let suffixCount = 0;
+  while (
+    prefixCount < maxCommonCount &&
+    oldEntries[prefixCount] === newEntries[prefixCount]
+  )
+    prefixCount++;
+  while (
+    prefixCount + suffixCount < maxCommonCount &&
+    oldEntries.at(-1 - suffixCount) === newEntries.at(-1 - suffixCount)
+  )
+    suffixCount++;
+
+  const removedEntries = new Set(
+    oldEntries.slice(prefixCount, oldEntries.length - suffixCount),
   );
+  const addedEntries = newEntries
+    .slice(prefixCount, newEntries.length - suffixCount)
+    .filter((entry) => !removedEntries.delete(entry));
+  return { addedEntries, removedEntries };
 }
 
-/** Adds entry, replacing any indexed entry with the same id. */
-export function addToHistory(index: HistoryIndex, entry: Entry): void {
-  removeFromHistory(index, entry.id);
-  index.entriesById.set(entry.id, entry);
-  visitUsages(entry, (tableName, key, text) =>
-    addUsage(getUsageTable(index, tableName), key, text, entry),
+/**
+ * Moves index toward the index of entries, adding about batchSize entries at most. The result
+ * indexes a prefix of entries, and is complete when its entries field is that same array.
+ */
+export function updateHistoryIndex(
+  index: HistoryIndex,
+  entries: readonly Entry[],
+  batchSize = Infinity,
+): HistoryIndex {
+  const maxEntryCount = index.entries.length + batchSize;
+  const indexedEntries =
+    entries.length > maxEntryCount ? entries.slice(0, maxEntryCount) : entries;
+  const { addedEntries, removedEntries } = diffEntries(
+    index.entries,
+    indexedEntries,
   );
+  if (removedEntries.size > batchSize)
+    return updateHistoryIndex(EMPTY_HISTORY_INDEX, entries, batchSize);
+
+  const additionsByTable = new Map<TableName, Map<string, Tasting[]>>();
+  function getAdditions(tableName: TableName, key: string): Tasting[] {
+    const additionsByKey = getOrCreate(
+      additionsByTable,
+      tableName,
+      () => new Map<string, Tasting[]>(),
+    );
+    return getOrCreate(additionsByKey, key, () => []);
+  }
+  for (const entry of removedEntries) visitUsages(entry, getAdditions);
+  for (const entry of addedEntries)
+    visitUsages(entry, (tableName, key, tasting) =>
+      getAdditions(tableName, key).push(tasting),
+    );
+
+  const tables = { ...index.tables };
+  for (const [tableName, additionsByKey] of additionsByTable) {
+    const table = updateUsageTable(
+      getUsageTable(index, tableName),
+      additionsByKey,
+      removedEntries,
+    );
+    tables[tableName] = table.size > 0 ? table : undefined;
+  }
+  return { entries: indexedEntries, tables };
 }

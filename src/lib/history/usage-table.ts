@@ -1,55 +1,75 @@
+import type { Tasting } from "@/lib/drink/tasting";
 import { foldText } from "@/lib/fold-text";
-import { compareEntries, findInsertionIndex } from "@/lib/ordering";
+import {
+  compareDescending,
+  compareEntries,
+  findInsertionIndex,
+} from "@/lib/ordering";
 import type { Entry } from "@/lib/types";
 
-/** One distinct value, such as a drink or a tag, and the entries that use it. */
+/** One distinct value, such as a drink or a tag, and the tastings that use it. */
 export type Usage = {
   key: string;
   /** The result of foldWords, for matching typed text. */
   foldedWords: string;
   /** In journal order, so the first is the most recent. */
-  entries: [Entry, ...Entry[]];
+  tastings: readonly [Tasting, ...Tasting[]];
 };
 
-export type UsageTable = Map<string, Usage>;
+export type UsageTable = ReadonlyMap<string, Usage>;
 
 /** Folded text without punctuation, with a space before each word: "Bee's Knees" gives " bees knees". */
 export function foldWords(text: string): string {
   return ` ${foldText(text)}`.replaceAll("'", "").replace(/[\s\p{P}]+/gu, " ");
 }
 
-export function addUsage(
-  table: UsageTable,
-  key: string,
-  text: string,
-  entry: Entry,
-): void {
-  const entries = table.get(key)?.entries;
-  if (entries)
-    entries.splice(
-      findInsertionIndex(entries, entry, compareEntries),
-      0,
-      entry,
-    );
-  else table.set(key, { key, foldedWords: foldWords(text), entries: [entry] });
+function compareTastings(left: Tasting, right: Tasting): number {
+  return (
+    compareEntries(left.entry, right.entry) ||
+    Number(left.glassNumber) - Number(right.glassNumber)
+  );
 }
 
-export function removeUsage(
+/** A copy of table. For each key of additionsByKey, it loses the tastings of removedEntries and gains the listed ones. */
+export function updateUsageTable(
   table: UsageTable,
-  key: string,
-  entry: Entry,
-): void {
-  const entries = table.get(key)?.entries;
-  if (entries && entries.length > 1) entries.splice(entries.indexOf(entry), 1);
-  else table.delete(key);
+  additionsByKey: Map<string, Tasting[]>,
+  removedEntries: Set<Entry>,
+): UsageTable {
+  const nextTable = new Map(table);
+  for (const [key, additions] of additionsByKey) {
+    const usage = table.get(key);
+    const storedTastings = usage?.tastings ?? [];
+    const tastings =
+      removedEntries.size > 0
+        ? storedTastings.filter(({ entry }) => !removedEntries.has(entry))
+        : storedTastings.slice();
+    for (const tasting of additions)
+      tastings.splice(
+        findInsertionIndex(tastings, tasting, compareTastings),
+        0,
+        tasting,
+      );
+
+    if (tastings.length === 0) nextTable.delete(key);
+    else
+      nextTable.set(key, {
+        key,
+        foldedWords: usage?.foldedWords ?? foldWords(key),
+        tastings: tastings as [Tasting],
+      });
+  }
+  return nextTable;
 }
 
 export function compareRecency(left: Usage, right: Usage): number {
-  return compareEntries(left.entries[0], right.entries[0]);
+  return compareTastings(left.tastings[0], right.tastings[0]);
 }
 
 export function compareFrequency(left: Usage, right: Usage): number {
   return (
-    right.entries.length - left.entries.length || compareRecency(left, right)
+    right.tastings.length - left.tastings.length ||
+    compareRecency(left, right) ||
+    compareDescending(right.key, left.key)
   );
 }

@@ -1,8 +1,4 @@
-import {
-  DRINK_CATEGORIES,
-  type DrinkCategory,
-  type EntryCategory,
-} from "@/lib/categories";
+import { DRINK_CATEGORIES, type DrinkCategory } from "@/lib/categories";
 import type { WordField } from "@/lib/word-list";
 
 // Each list starts with its ten most useful words, which show without "More".
@@ -53,12 +49,12 @@ function listWords(field: WordField, category: DrinkCategory): string[] {
   return lists.flatMap((list) => list.split(/,\s+/));
 }
 
-/** The bundled words for a category; a flight interleaves all four drink categories. */
+/** The bundled words for a category; an unknown category interleaves all four. */
 export function getVocabulary(
   field: WordField,
-  category: EntryCategory,
+  category: DrinkCategory | null,
 ): string[] {
-  if (category !== "flight") return listWords(field, category);
+  if (category) return listWords(field, category);
   const rankedWords = DRINK_CATEGORIES.flatMap((drinkCategory) =>
     listWords(field, drinkCategory).map((word, rank) => ({ word, rank })),
   ).sort((left, right) => left.rank - right.rank);

@@ -1,5 +1,5 @@
 import {
-  createEntityAdapter,
+  createSelector,
   createSlice,
   type PayloadAction,
 } from "@reduxjs/toolkit";
@@ -9,45 +9,106 @@ import {
   allDataDeleted,
   entryDeleted,
   entrySaved,
+  entrySavedUnchanged,
   journalLoaded,
 } from "@/store/events";
-import { findEntity } from "@/store/find-entity";
 
-const adapter = createEntityAdapter({
-  selectId: (draft: EntryDraft) => draft.entryId,
-  sortComparer: (left, right) =>
-    compareDescending(left.updatedAt, right.updatedAt),
-});
+/** A null draft is a deletion. */
+type DraftChange = { entryId: string; draft: EntryDraft | null };
+type FailedChange = DraftChange & { message: string };
+
+type DraftsState = {
+  storedDrafts: EntryDraft[];
+  /** Changes that the draft writer is retrying. The selectors show them as if they were stored. */
+  failedChanges: FailedChange[];
+};
+
+const initialState: DraftsState = { storedDrafts: [], failedChanges: [] };
+
+function omitEntry<Item extends { entryId: string }>(
+  items: Item[],
+  entryId: string,
+): Item[] {
+  return items.filter((item) => item.entryId !== entryId);
+}
+
+function applyChange(
+  drafts: EntryDraft[],
+  { entryId, draft }: DraftChange,
+): EntryDraft[] {
+  return omitEntry(drafts, entryId).concat(draft ?? []);
+}
+
+function commitChange(
+  state: DraftsState,
+  draftChange: DraftChange,
+): DraftsState {
+  return {
+    storedDrafts: applyChange(state.storedDrafts, draftChange),
+    failedChanges: omitEntry(state.failedChanges, draftChange.entryId),
+  };
+}
+
+/** The entry whose draft was deleted by the transaction that action reports. */
+export function findObsoleteDraftId(action: unknown): string | undefined {
+  if (entrySaved.match(action)) return action.payload.entry.id;
+  return entryDeleted.match(action) || entrySavedUnchanged.match(action)
+    ? action.payload
+    : undefined;
+}
+
+const selectLatestDrafts = createSelector(
+  [
+    (state: DraftsState) => state.storedDrafts,
+    (state: DraftsState) => state.failedChanges,
+  ],
+  (storedDrafts, failedChanges) =>
+    failedChanges
+      .reduce(applyChange, [...storedDrafts])
+      .sort(
+        (left, right) =>
+          compareDescending(left.updatedAt, right.updatedAt) ||
+          compareDescending(left.entryId, right.entryId),
+      ),
+);
 
 export const draftsSlice = createSlice({
   name: "drafts",
-  initialState: adapter.getInitialState(),
+  initialState,
   reducers: {
-    draftSaved: (state, { payload }: PayloadAction<EntryDraft>) =>
-      adapter.setOne(state, payload),
-    /** The form returned to its initial values; later changes stay staged. */
-    draftReverted: (state, { payload }: PayloadAction<string>) =>
-      adapter.removeOne(state, payload),
-    draftDeleted: (state, { payload }: PayloadAction<string>) =>
-      adapter.removeOne(state, payload),
+    draftWritten: (state, { payload }: PayloadAction<DraftChange>) =>
+      commitChange(state, payload),
+    draftWriteFailed(state, { payload }: PayloadAction<FailedChange>) {
+      state.failedChanges = [
+        ...omitEntry(state.failedChanges, payload.entryId),
+        payload,
+      ];
+    },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(journalLoaded, (state, { payload }) =>
-        adapter.setAll(state, payload.drafts),
-      )
-      .addCase(entrySaved, (state, { payload }) =>
-        adapter.removeOne(state, payload.entry.id),
-      )
-      .addCase(entryDeleted, (state, { payload }) =>
-        adapter.removeOne(state, payload),
-      )
-      .addCase(allDataDeleted, (state) => adapter.removeAll(state)),
+      .addCase(journalLoaded, (_state, { payload }) => ({
+        ...initialState,
+        storedDrafts: payload.drafts,
+      }))
+      .addCase(allDataDeleted, () => initialState)
+      .addDefaultCase((state, action) => {
+        const entryId = findObsoleteDraftId(action);
+        return entryId === undefined
+          ? state
+          : commitChange(state, { entryId, draft: null });
+      }),
   selectors: {
-    selectDrafts: adapter.getSelectors().selectAll,
-    selectDraftByEntryId: findEntity<EntryDraft>,
+    selectDrafts: selectLatestDrafts,
+    selectDraftByEntryId: (state, entryId: string) =>
+      selectLatestDrafts(state).find((draft) => draft.entryId === entryId),
+    selectDraftFailureMessage: (state, entryId: string) =>
+      state.failedChanges.find(
+        (failedChange) => failedChange.entryId === entryId,
+      )?.message,
   },
 });
 
-export const { draftSaved, draftReverted, draftDeleted } = draftsSlice.actions;
-export const { selectDrafts, selectDraftByEntryId } = draftsSlice.selectors;
+export const { draftWritten, draftWriteFailed } = draftsSlice.actions;
+export const { selectDrafts, selectDraftByEntryId, selectDraftFailureMessage } =
+  draftsSlice.selectors;

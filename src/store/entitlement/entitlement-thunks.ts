@@ -2,17 +2,17 @@ import type {
   PlanId,
   PurchaseOutcome,
 } from "@/services/billing/billing-service";
+import { readClock } from "@/store/clock/clock-thunks";
 import { saveSettings } from "@/store/settings/settings-thunks";
 import type { AppThunk } from "@/store/thunk-context";
-import { entitlementEvaluated } from "./entitlement-slice";
 
 export type BillingOutcome =
   PurchaseOutcome | "inactive" | "unreachable" | "storage-failed";
 
 /** Compares the cached entitlement with the clock again. */
 export function evaluateEntitlement(): AppThunk<void> {
-  return (dispatch, _getState, { getCurrentTime }) => {
-    dispatch(entitlementEvaluated(getCurrentTime().getTime()));
+  return (dispatch) => {
+    dispatch(readClock());
   };
 }
 

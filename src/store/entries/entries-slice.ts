@@ -9,6 +9,7 @@ import {
   examplesAdded,
   examplesRemoved,
   journalLoaded,
+  remainingEntriesLoaded,
 } from "@/store/events";
 
 type EntriesState = readonly Entry[];
@@ -30,6 +31,8 @@ export function entriesReducer(
   action: UnknownAction,
 ): EntriesState {
   if (journalLoaded.match(action)) return action.payload.entries;
+  if (remainingEntriesLoaded.match(action))
+    return entries.concat(action.payload.entries);
   if (entrySaved.match(action))
     return upsertEntry(entries, action.payload.entry);
   if (entryDeleted.match(action))
@@ -50,24 +53,16 @@ export function selectEntries(state: State): EntriesState {
   return state.entries;
 }
 
-export function selectEntryById(
-  state: State,
-  entryId: string | undefined,
-): Entry | undefined {
-  return entryId ? state.entries.find(({ id }) => id === entryId) : undefined;
-}
+// Memoized, because every subscriber would otherwise scan the journal after each action.
+export const selectEntryById = createSelector(
+  [selectEntries, (_state: State, entryId: string | undefined) => entryId],
+  (entries, entryId) =>
+    entryId ? entries.find(({ id }) => id === entryId) : undefined,
+);
 
 export const selectExampleIds = createSelector([selectEntries], (entries) =>
   entries.filter(({ isExample }) => isExample).map(({ id }) => id),
 );
-
-export function selectHasExamples(state: State): boolean {
-  return selectExampleIds(state).length > 0;
-}
-
-export function selectOwnEntryCount(state: State): number {
-  return state.entries.length - selectExampleIds(state).length;
-}
 
 export const selectBottleEntries = createSelector(
   [selectEntries, (_state: State, bottleId: string) => bottleId],

@@ -2,7 +2,7 @@ import { pick } from "es-toolkit/object";
 import isEqual from "fast-deep-equal";
 import { deleteDraft } from "@/db/draft-repository";
 import {
-  countOwnEntries,
+  countEntries,
   deleteEntries,
   insertEntries,
   updateEntry,
@@ -15,9 +15,8 @@ import {
 import { buildEntry } from "@/lib/schemas/entry";
 import type { Entry } from "@/lib/types";
 import { selectBottleById } from "@/store/bottles/bottles-slice";
-import { draftDeleted } from "@/store/drafts/drafts-slice";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { entryDeleted, entrySaved } from "@/store/events";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
+import { entryDeleted, entrySaved, entrySavedUnchanged } from "@/store/events";
 import {
   assertPro,
   createWrite,
@@ -32,7 +31,9 @@ import { selectEntryById } from "./entries-slice";
 
 async function assertBelowEntryLimit({ transaction, state }: WriteContext) {
   if (selectIsPro(state)) return;
-  if ((await countOwnEntries(transaction)) >= FREE_ENTRY_LIMIT) {
+  if (
+    (await countEntries(transaction, { isExample: false })) >= FREE_ENTRY_LIMIT
+  ) {
     throw new WriteRejectedError(
       "pro-required",
       `The free journal holds ${FREE_ENTRY_LIMIT} entries.`,
@@ -64,7 +65,7 @@ export function saveEntry(
         ...pick(storedEntry, ["isExample", "updatedAt"]),
       })
     )
-      return draftDeleted(entryId);
+      return entrySavedUnchanged(entryId);
 
     if (!storedEntry || storedEntry.isExample)
       await assertBelowEntryLimit(context);

@@ -6,7 +6,8 @@ import {
   updateSettings,
   type WriteThunk,
 } from "@/store/write-path";
-import { selectExampleIds, selectHasExamples } from "./entries-slice";
+import { selectExampleIds } from "./entries-slice";
+import { selectHasExamples } from "./entry-selectors";
 
 /** Adds the examples unless any is present, and completes onboarding in the same transaction. */
 export function loadExamples(): WriteThunk {

@@ -3,9 +3,8 @@ import { createExportTables } from "@/lib/csv/export-tables";
 import { toCalendarDate } from "@/lib/dates";
 import { selectBottles } from "@/store/bottles/bottles-slice";
 import { selectCollections } from "@/store/collections/collections-slice";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
-import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
 import type { AppThunk } from "@/store/thunk-context";
+import { createProWrite } from "@/store/write-path";
 import { toWriteFailure, type WriteFailure } from "@/store/write-result";
 
 export type ExportedFile = {
@@ -22,14 +21,10 @@ export function exportJournal(
 ): AppThunk<Promise<ExportResult>> {
   return async (dispatch, getState, context) => {
     const { fileSharing, getCurrentTime } = context;
-    dispatch(evaluateEntitlement());
+    // An empty write waits for the whole journal and for earlier writes, and checks Pro.
+    const result = await dispatch(createProWrite(async () => null));
+    if (!result.ok) return result;
     const state = getState();
-    if (!selectIsPro(state))
-      return {
-        ok: false,
-        reason: "pro-required",
-        message: "Export needs Palatebook Pro.",
-      };
 
     const journal = {
       entries: state.entries,

@@ -1,16 +1,7 @@
-import {
-  createSelector,
-  createSlice,
-  type PayloadAction,
-} from "@reduxjs/toolkit";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { EntryCategory } from "@/lib/categories";
-import {
-  collectionDeleted,
-  selectCollectionById,
-  selectCollectionEntries,
-} from "@/store/collections/collections-slice";
+import { collectionDeleted } from "@/store/collections/collections-slice";
 import { allDataDeleted, entrySaved } from "@/store/events";
-import type { RootState } from "@/store/root-reducer";
 
 type ListFilters = {
   category: EntryCategory | null;
@@ -58,16 +49,3 @@ export const {
   filtersCleared,
 } = filtersSlice.actions;
 export const { selectFilters, selectHasFilters } = filtersSlice.selectors;
-
-export const selectFilteredEntries = createSelector(
-  [
-    (state: RootState) =>
-      selectCollectionEntries(
-        state,
-        selectCollectionById(state, state.filters.collectionId),
-      ),
-    (state: RootState) => state.filters.category,
-  ],
-  (entries, category) =>
-    category ? entries.filter((entry) => entry.category === category) : entries,
-);

@@ -1,100 +1,64 @@
-import type { Middleware } from "@reduxjs/toolkit";
-import { processInBatches } from "@/lib/batches";
+import type { Store } from "@reduxjs/toolkit";
 import {
-  addToHistory,
-  createHistoryIndex,
-  removeFromHistory,
+  EMPTY_HISTORY_INDEX,
+  updateHistoryIndex,
 } from "@/lib/history/history-index";
 import { getSearchText } from "@/lib/search/entry-search";
 import { waitForTimeout } from "@/lib/timers";
-import type { Entry } from "@/lib/types";
-import {
-  allDataDeleted,
-  entryDeleted,
-  entrySaved,
-  examplesAdded,
-  examplesRemoved,
-  journalLoaded,
-} from "@/store/events";
+import type { RootState } from "@/store/root-reducer";
 import type { ThunkContext } from "@/store/thunk-context";
 
 const BATCH_SIZE = 50;
-// Indexing pauses for the screen transition that follows Save.
-const PAUSE_AFTER_SAVE_MS = 750;
 
-export type JournalIndexer = ReturnType<typeof createJournalIndexer>;
-
-/** Keeps the history index and the search text cache in step with the store, one changed entry at a time. */
-export function createJournalIndexer({ writeMutex }: ThunkContext) {
-  let index = createHistoryIndex();
-  let loadedEntries: readonly Entry[] = [];
-  /** Entries written since the load, whose loaded version is out of date. */
-  const changedIds = new Set<string>();
-  let pausePromise = Promise.resolve();
+/** Holds the history index of state.entries. A large difference is indexed in batches, newest first. */
+export function createJournalIndexer(
+  store: Store<RootState>,
+  { writeMutex }: ThunkContext,
+) {
+  let entries = store.getState().entries;
+  let latestIndex = EMPTY_HISTORY_INDEX;
+  let publishedIndex = latestIndex;
+  let isRunning = false;
   const listeners = new Set<() => void>();
 
-  function indexEntry(entry: Entry) {
-    addToHistory(index, entry);
-    getSearchText(entry);
+  function indexBatch() {
+    const previousCount = latestIndex.entries.length;
+    latestIndex = updateHistoryIndex(latestIndex, entries, BATCH_SIZE);
+    // Fills the cache, so that the first search does not fold the whole journal.
+    latestIndex.entries.slice(previousCount).forEach(getSearchText);
   }
 
   function publishIndex() {
-    // The copy shares its tables; the new identity invalidates memoized readers.
-    index = { ...index };
+    publishedIndex = latestIndex;
     for (const listener of listeners) listener();
   }
 
-  function applyChanges(savedEntries: Entry[], deletedIds: string[]) {
-    for (const entry of savedEntries) {
-      changedIds.add(entry.id);
-      indexEntry(entry);
+  async function indexRemainingEntries() {
+    isRunning = true;
+    while (latestIndex.entries !== entries) {
+      await waitForTimeout(0);
+      // Otherwise a batch would delay the result of each statement in a write.
+      await writeMutex.waitForUnlock();
+      indexBatch();
     }
-    for (const entryId of deletedIds) {
-      changedIds.add(entryId);
-      removeFromHistory(index, entryId);
-    }
+    isRunning = false;
     publishIndex();
   }
 
-  const middleware: Middleware = () => (next) => (action) => {
-    if (journalLoaded.match(action)) loadedEntries = action.payload.entries;
-    if (entrySaved.match(action)) {
-      applyChanges([action.payload.entry], []);
-      if (loadedEntries.length > BATCH_SIZE)
-        pausePromise = waitForTimeout(PAUSE_AFTER_SAVE_MS);
-    }
-    if (entryDeleted.match(action)) applyChanges([], [action.payload]);
-    if (examplesAdded.match(action)) applyChanges(action.payload.entries, []);
-    if (examplesRemoved.match(action)) applyChanges([], action.payload);
-    if (allDataDeleted.match(action)) {
-      index = createHistoryIndex();
-      loadedEntries = [];
-      publishIndex();
-    }
-    return next(action);
-  };
+  store.subscribe(() => {
+    if (store.getState().entries === entries) return;
+    entries = store.getState().entries;
+    indexBatch();
+    publishIndex();
+    if (latestIndex.entries !== entries && !isRunning)
+      void indexRemainingEntries();
+  });
 
   return {
-    middleware,
-    getIndex: () => index,
+    getIndex: () => publishedIndex,
     subscribe(listener: () => void) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
-    },
-    /** Indexes the loaded journal, newest first, without blocking input. */
-    async indexLoadedEntries() {
-      const entries = loadedEntries;
-      await processInBatches(entries, BATCH_SIZE, async (batch) => {
-        // Otherwise a batch would delay the result of each statement in a write.
-        await writeMutex.waitForUnlock();
-        await pausePromise;
-        if (entries !== loadedEntries) return;
-        batch.filter(({ id }) => !changedIds.has(id)).forEach(indexEntry);
-        // The newest entries give useful suggestions before the rest are indexed.
-        if (batch[0] === entries[0]) publishIndex();
-      });
-      loadedEntries = [];
-      publishIndex();
     },
   };
 }

@@ -1,20 +1,51 @@
 import { createSlice } from "@reduxjs/toolkit";
-import { allDataDeleted } from "@/store/events";
+import type { StoredJournal } from "@/db/journal-repository";
+import {
+  allDataDeleted,
+  journalLoaded,
+  remainingEntriesLoaded,
+} from "@/store/events";
+
+const initialState = {
+  /** The database's counts while only the first page of entries is loaded; null afterwards. */
+  storedCounts: null as StoredJournal["storedCounts"],
+  damagedEntryIds: [] as string[],
+  /** Increments at Delete all data, so that screens can discard their own state. */
+  resetCount: 0,
+};
 
 export const journalSlice = createSlice({
   name: "journal",
-  initialState: {
-    /** Increments at Delete all data, so that screens can discard text that they hold. */
-    resetCount: 0,
+  initialState,
+  reducers: {
+    damageNoticeDismissed(state) {
+      state.damagedEntryIds = [];
+    },
   },
-  reducers: {},
   extraReducers: (builder) =>
-    builder.addCase(allDataDeleted, (state) => {
-      state.resetCount += 1;
-    }),
+    builder
+      .addCase(journalLoaded, (state, { payload }) => {
+        state.storedCounts = payload.storedCounts;
+        state.damagedEntryIds = payload.damagedIds;
+      })
+      .addCase(remainingEntriesLoaded, (state, { payload }) => {
+        state.storedCounts = null;
+        state.damagedEntryIds.push(...payload.damagedIds);
+      })
+      .addCase(allDataDeleted, ({ resetCount }) => ({
+        ...initialState,
+        resetCount: resetCount + 1,
+      })),
   selectors: {
+    selectIsJournalComplete: ({ storedCounts }) => storedCounts === null,
+    selectDamagedEntryCount: ({ damagedEntryIds }) => damagedEntryIds.length,
     selectResetCount: ({ resetCount }) => resetCount,
   },
 });
 
-export const { selectResetCount } = journalSlice.selectors;
+export const { damageNoticeDismissed } = journalSlice.actions;
+export const {
+  selectIsJournalComplete,
+  selectDamagedEntryCount,
+  selectResetCount,
+} = journalSlice.selectors;

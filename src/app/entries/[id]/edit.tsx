@@ -1,7 +1,14 @@
 import { useLocalSearchParams } from "expo-router";
 import { EntryEditorScreen } from "@/components/entry/editor/EntryEditorScreen";
+import { JournalLoadingScreen } from "@/components/layout/JournalLoadingScreen";
+import { useIsEntryLoading } from "@/hooks/entry/use-is-entry-loading";
 
 export default function EditEntryRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <EntryEditorScreen key={id} entryId={id} />;
+  const isLoading = useIsEntryLoading(id);
+  return isLoading ? (
+    <JournalLoadingScreen />
+  ) : (
+    <EntryEditorScreen key={id} entryId={id} />
+  );
 }

@@ -1,11 +1,13 @@
 import { useState } from "react";
+import { UnsavedChangesNotice } from "@/components/draft/UnsavedChangesNotice";
 import { DeleteEntryDialog } from "@/components/entry/DeleteEntryDialog";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { AppIconButton } from "@/components/ui/AppIconButton";
 import { useEntryNavigation } from "@/hooks/entry/use-entry-navigation";
 import { useDetailRecord } from "@/hooks/use-detail-record";
-import { useAppSelector } from "@/hooks/use-store";
+import { useAppSelector, useFocusedSelector } from "@/hooks/use-store";
+import { selectDraftByEntryId } from "@/store/drafts/drafts-slice";
 import { selectEntryById } from "@/store/entries/entries-slice";
 import { deleteEntry } from "@/store/entries/entry-thunks";
 import { EntrySections } from "./EntrySections";
@@ -17,6 +19,9 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
   const { record: entry, deleteRecord } = useDetailRecord(
     storedEntry,
     deleteEntry,
+  );
+  const hasDraft = useFocusedSelector(
+    (state) => selectDraftByEntryId(state, entryId) !== undefined,
   );
   const { openNewEntry, openEntryEditor } = useEntryNavigation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -45,6 +50,12 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
         </>
       }
     >
+      {hasDraft && (
+        <UnsavedChangesNotice
+          entry={entry}
+          message="This tasting has unsaved changes. Edit continues them."
+        />
+      )}
       <EntrySections entry={entry} />
       {isConfirmingDelete && (
         <DeleteEntryDialog

@@ -12,7 +12,8 @@ import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import { useAppSelector } from "@/hooks/use-store";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { formatCalendarDate } from "@/lib/dates";
-import { findOtherTastings } from "@/lib/history/suggestions";
+import { summarizeEntry } from "@/lib/drink/tasting";
+import { findOtherTastings } from "@/lib/history/drink-tastings";
 import { computeEntryScore } from "@/lib/scores";
 import { joinParts } from "@/lib/text";
 import type { Entry } from "@/lib/types";
@@ -24,7 +25,11 @@ export function EntrySections({ entry }: { entry: Entry }) {
   const bottle = useAppSelector((state) =>
     selectBottleById(state, entry.bottleId),
   );
-  const otherTastings = findOtherTastings(useHistoryIndex(), entry);
+  const historyIndex = useHistoryIndex();
+  const otherTastings = findOtherTastings(
+    historyIndex,
+    summarizeEntry(entry),
+  ).map((tasting) => tasting.entry);
   return (
     <ContentScrollView>
       <SummaryCard

@@ -8,14 +8,14 @@ import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { ENTRY_CATEGORIES, type EntryCategory } from "@/lib/categories";
-import type { Entry } from "@/lib/types";
+import type { DrinkSuggestion } from "@/lib/history/drink-suggestions";
 import { DrinkSuggestions } from "./DrinkSuggestions";
 import { ValueSuggestions } from "./ValueSuggestions";
 
 type DrinkFieldsProps = {
   form: EntryForm;
   shouldFocusName: boolean;
-  onPickDrink: (drink: Entry) => void;
+  onPickDrink: (drink: DrinkSuggestion) => void;
 };
 
 export function DrinkFields({
@@ -36,9 +36,9 @@ export function DrinkFields({
     if (form.state.values.name === "") nameInputRef.current?.focus();
   }
 
-  function pickDrink(drink: Entry) {
+  function pickDrink(drink: DrinkSuggestion) {
     form.setFieldValue("name", drink.name);
-    form.setFieldValue("category", drink.category);
+    form.setFieldValue("category", drink.category ?? "wine");
     form.setFieldValue("producer", (text) =>
       text.trim() ? text : (drink.producer ?? ""),
     );

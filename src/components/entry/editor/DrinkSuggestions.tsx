@@ -7,15 +7,17 @@ import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
-import { suggestDrinks } from "@/lib/history/suggestions";
+import {
+  suggestDrinks,
+  type DrinkSuggestion,
+} from "@/lib/history/drink-suggestions";
 import { joinParts } from "@/lib/text";
-import type { Entry } from "@/lib/types";
 import { layout } from "@/styles/layout";
 import { RADIUS, SPACING } from "@/styles/tokens";
 
 type DrinkSuggestionsProps = {
   form: EntryForm;
-  onPick: (drink: Entry) => void;
+  onPick: (drink: DrinkSuggestion) => void;
 };
 
 export function DrinkSuggestions({ form, onPick }: DrinkSuggestionsProps) {
@@ -23,7 +25,10 @@ export function DrinkSuggestions({ form, onPick }: DrinkSuggestionsProps) {
   const { colors } = useThemeTokens();
   const historyIndex = useHistoryIndex();
   const query = useFormSelector(form, ({ name }) => name.trim());
-  const drinks = query === "" ? [] : suggestDrinks(historyIndex, query);
+  const drinks =
+    query === ""
+      ? []
+      : suggestDrinks(historyIndex, [], { name: query, producer: "" });
   if (drinks.length === 0) return null;
   return (
     <View role="group" aria-label="Tasted before" style={styles.list}>
@@ -35,7 +40,7 @@ export function DrinkSuggestions({ form, onPick }: DrinkSuggestionsProps) {
           style={[layout.row, styles.row]}
         >
           <AppIcon
-            name={CATEGORY_ICONS[drink.category]}
+            name={CATEGORY_ICONS[drink.category ?? "wine"]}
             size={20}
             color={colors.primary}
           />
@@ -45,7 +50,7 @@ export function DrinkSuggestions({ form, onPick }: DrinkSuggestionsProps) {
             </AppText>
             <MutedText variant="bodySmall" numberOfLines={1}>
               {joinParts([drink.producer, drink.year]) ||
-                CATEGORY_LABELS[drink.category]}
+                CATEGORY_LABELS[drink.category ?? "wine"]}
             </MutedText>
           </View>
         </AppPressable>

@@ -1,3 +1,4 @@
+import { UnsavedChangesNotice } from "@/components/draft/UnsavedChangesNotice";
 import { EditorLayout } from "@/components/form/EditorLayout";
 import { FormScrollView } from "@/components/form/FormScrollView";
 import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
@@ -9,7 +10,13 @@ import { EntryFields } from "./EntryFields";
 import { ExampleNotice } from "./ExampleNotice";
 import { FlightNavigator } from "./FlightNavigator";
 
-export function EntryEditor({ session }: { session: EditorSession }) {
+export function EntryEditor({
+  session,
+  onRevert,
+}: {
+  session: EditorSession;
+  onRevert: () => void;
+}) {
   const editor = useEntryEditor(session);
   const { form, anchors, leaveGuard, isSaving, unconfirmedDestination } =
     editor;
@@ -38,6 +45,13 @@ export function EntryEditor({ session }: { session: EditorSession }) {
       }
     >
       {storedEntry?.isExample && <ExampleNotice />}
+      {storedEntry && session.isResumed && (
+        <UnsavedChangesNotice
+          entry={storedEntry}
+          message="This includes your unsaved changes from earlier."
+          onRevert={onRevert}
+        />
+      )}
       <FormScrollView anchors={anchors}>
         <EntryFields form={form} session={session} isFlight={isFlight} />
       </FormScrollView>

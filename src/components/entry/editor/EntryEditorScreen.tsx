@@ -13,15 +13,27 @@ type EntryEditorScreenProps = {
   prefillSource?: PrefillSource;
 };
 
-export function EntryEditorScreen({
+function EditorSessionLoader({
   entryId,
   prefillSource,
-}: EntryEditorScreenProps) {
+  onRevert,
+}: EntryEditorScreenProps & { onRevert: () => void }) {
   const dispatch = useAppDispatch();
   const [session] = useState(() =>
     dispatch(createEditorSession(entryId, prefillSource)),
   );
   if (!prefillSource && !session.storedEntry && !session.isResumed)
     return <NotFoundScreen subject="Tasting" />;
-  return <EntryEditor session={session} />;
+  return <EntryEditor session={session} onRevert={onRevert} />;
+}
+
+export function EntryEditorScreen(props: EntryEditorScreenProps) {
+  const [revertCount, setRevertCount] = useState(0);
+  return (
+    <EditorSessionLoader
+      key={revertCount}
+      onRevert={() => setRevertCount(revertCount + 1)}
+      {...props}
+    />
+  );
 }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { FormTextField, NOTES_PROPS } from "@/components/form/FormTextField";
 import { SectionCard } from "@/components/ui/SectionCard";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
-import type { Entry } from "@/lib/types";
+import type { DrinkSuggestion } from "@/lib/history/drink-suggestions";
 import type { EditorSession } from "@/store/entries/editor-session";
 import { BottleLinkField } from "./BottleLinkField";
 import { DrinkFields } from "./DrinkFields";
@@ -20,7 +20,7 @@ type EntryFieldsProps = {
 };
 
 export function EntryFields({ form, session, isFlight }: EntryFieldsProps) {
-  const [pickedDrink, setPickedDrink] = useState<Entry>();
+  const [pickedDrink, setPickedDrink] = useState<DrinkSuggestion>();
   return (
     <>
       <OccasionSummary form={form} />

@@ -2,7 +2,7 @@ import { clsx } from "clsx";
 import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import { useAppSelector } from "@/hooks/use-store";
 import { FREE_ENTRY_LIMIT } from "@/lib/entitlement";
-import { selectIsPro } from "@/store/entitlement/entitlement-slice";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 
 export function ExampleNotice() {
   const isPro = useAppSelector(selectIsPro);

@@ -4,7 +4,7 @@ import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import type { LineField } from "@/lib/history/history-index";
-import { suggestFieldValues } from "@/lib/history/suggestions";
+import { suggestFieldValues } from "@/lib/history/value-suggestions";
 import { layout } from "@/styles/layout";
 
 type ValueSuggestionsProps = {

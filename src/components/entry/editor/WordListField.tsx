@@ -3,17 +3,15 @@ import { ScrollAnchor } from "@/components/form/ScrollAnchor";
 import type { EntryForm } from "@/hooks/entry/use-entry-editor";
 import { useFormSelector } from "@/hooks/form/use-validated-form";
 import { useHistoryIndex } from "@/hooks/history/use-history-index";
-import {
-  findDrinkTastings,
-  rankWordCandidates,
-} from "@/lib/history/suggestions";
-import type { Entry } from "@/lib/types";
+import type { DrinkSuggestion } from "@/lib/history/drink-suggestions";
+import { findDrinkTastings } from "@/lib/history/drink-tastings";
+import { rankWords } from "@/lib/history/value-suggestions";
 import type { WordField } from "@/lib/word-list";
 
 type WordListFieldProps = {
   form: EntryForm;
   field: WordField;
-  pickedDrink?: Entry;
+  pickedDrink?: DrinkSuggestion;
 };
 
 export function WordListField({
@@ -28,19 +26,21 @@ export function WordListField({
     if (field !== "flavors") return [];
     const { name, producer } =
       pickedDrink?.name === values.name ? pickedDrink : values;
-    return findDrinkTastings(historyIndex, name, producer).flatMap(
-      (entry) => entry.flavors,
-    );
+    return findDrinkTastings(historyIndex, {
+      name,
+      producer,
+      category: null,
+    }).flatMap(({ entry }) => entry.flavors);
   });
   return (
     <ScrollAnchor name={field}>
       <ChipInput
         field={field}
         value={value}
-        candidates={rankWordCandidates(
+        candidates={rankWords(
           historyIndex,
           field,
-          category,
+          category === "flight" ? null : category,
           earlierFlavors,
         )}
         onChange={(nextValue) => form.setFieldValue(field, nextValue)}

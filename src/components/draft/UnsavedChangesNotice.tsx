@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { NoticeBanner } from "@/components/ui/NoticeBanner";
+import type { Entry } from "@/lib/types";
+import { DiscardDraftDialog } from "./DiscardDraftDialog";
+
+type UnsavedChangesNoticeProps = {
+  entry: Entry;
+  message: string;
+  onRevert?: () => void;
+};
+
+export function UnsavedChangesNotice({
+  entry,
+  message,
+  onRevert,
+}: UnsavedChangesNoticeProps) {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <NoticeBanner
+        icon="pencil-outline"
+        message={message}
+        action={{ label: "Revert", onPress: () => setIsConfirming(true) }}
+      />
+      {isConfirming && (
+        <DiscardDraftDialog
+          isEdit
+          entryId={entry.id}
+          name={entry.name}
+          onDiscard={onRevert}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
