@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest } from "expo/config-plugins";
 import { version } from "./package.json";
 import { applicationId } from "./store-products.json";
 
@@ -50,7 +51,7 @@ const config: ExpoConfig = {
   android: {
     package: applicationId,
     versionCode: 1,
-    // Google's device backup is how a journal reaches a new phone.
+    // Lets Google's device backup include the journal.
     allowBackup: true,
     permissions: ["com.android.vending.BILLING"],
     blockedPermissions: BLOCKED_PERMISSIONS.map(
@@ -83,4 +84,11 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+// With Expo's singleTask, returning from a bank's app closes Play's purchase sheet.
+export default withAndroidManifest(config, (manifestConfig) => {
+  const activity = AndroidConfig.Manifest.getMainActivityOrThrow(
+    manifestConfig.modResults,
+  );
+  activity.$["android:launchMode"] = "singleTop";
+  return manifestConfig;
+});

@@ -1,3 +1,4 @@
+import { omit } from "es-toolkit/object";
 import { extractTexts, parseJson } from "@/lib/json";
 import type { Settings } from "@/lib/types";
 import type { Database } from "./tables";
@@ -5,20 +6,13 @@ import type { Database } from "./tables";
 export async function readSettings(database: Database): Promise<Settings> {
   const row = await database
     .selectFrom("settings")
-    .select([
-      "ageConfirmedAt",
-      "onboardingCompletedAt",
-      "recentSearches",
-      "proActive",
-      "proCheckedAt",
-      "examplesLoaded",
-      "lastCategory",
-    ])
+    .selectAll()
     .executeTakeFirstOrThrow();
   return {
-    ...row,
+    ...omit(row, ["id"]),
     recentSearches: extractTexts(parseJson(row.recentSearches)),
     proActive: row.proActive === 1,
+    proCacheExpired: row.proCacheExpired === 1,
     examplesLoaded: row.examplesLoaded === 1,
   };
 }
@@ -33,6 +27,7 @@ export async function writeSettings(
       ...settings,
       recentSearches: JSON.stringify(settings.recentSearches),
       proActive: Number(settings.proActive),
+      proCacheExpired: Number(settings.proCacheExpired),
       examplesLoaded: Number(settings.examplesLoaded),
     })
     .execute();

@@ -25,7 +25,7 @@ export type Tables = {
   bottles: Bottle;
   collections: Omit<Collection, "entryIds"> & { nameKey: string };
   collection_members: { collectionId: string; entryId: string };
-  settings: Row<Settings>;
+  settings: Row<Settings> & { id: 1 };
 };
 
 export type Database = Kysely<Tables>;

@@ -21,8 +21,8 @@ export function useWrite() {
     let result = await dispatch(writeThunk);
     if (
       !result.ok &&
-      result.reason === "pro-required" &&
-      (await requireAccess())
+      result.paywallReason &&
+      (await requireAccess(result.paywallReason))
     )
       result = await dispatch(writeThunk);
 

@@ -10,14 +10,31 @@ const CLOCK_SKEW_TOLERANCE_MS = millisecondsInDay;
 /** "unconfirmed": the last check found a subscription, but is too old to trust. */
 export type ProStatus = "active" | "unconfirmed" | "inactive";
 
+/** Infinity for a null timestamp. */
+export function getElapsedMs(
+  timestamp: string | null,
+  currentTimeMs: number,
+): number {
+  return timestamp === null ? Infinity : currentTimeMs - Date.parse(timestamp);
+}
+
+export function isProCacheTooOld(
+  { proCheckedAt }: Settings,
+  currentTimeMs: number,
+): boolean {
+  return getElapsedMs(proCheckedAt, currentTimeMs) > CACHE_LIFETIME_MS;
+}
+
 export function getProStatus(
-  { proActive, proCheckedAt }: Pick<Settings, "proActive" | "proCheckedAt">,
+  settings: Settings,
   currentTimeMs: number,
 ): ProStatus {
-  if (!proActive || proCheckedAt === null) return "inactive";
-  const cacheAgeMs = currentTimeMs - Date.parse(proCheckedAt);
+  if (!settings.proActive || settings.proCheckedAt === null) return "inactive";
   const isTrusted =
-    cacheAgeMs <= CACHE_LIFETIME_MS && cacheAgeMs >= -CLOCK_SKEW_TOLERANCE_MS;
+    !settings.proCacheExpired &&
+    !isProCacheTooOld(settings, currentTimeMs) &&
+    getElapsedMs(settings.proCheckedAt, currentTimeMs) >=
+      -CLOCK_SKEW_TOLERANCE_MS;
   return isTrusted ? "active" : "unconfirmed";
 }
 
@@ -27,3 +44,15 @@ export function formatEntryUsage(ownEntryCount: number): string {
 
 export const UNCONFIRMED_SUBSCRIPTION_MESSAGE =
   "Connect to confirm your subscription";
+
+/** The line with which the paywall says why it opened. */
+export const PAYWALL_MESSAGES = {
+  entryLimit: `The free journal holds ${FREE_ENTRY_LIMIT} entries.`,
+  lastFreeEntry: `Saved. That was your ${FREE_ENTRY_LIMIT}th free tasting.`,
+  cellar: "The cellar is part of Palatebook Pro.",
+  bottleLink: "Bottle links are part of Palatebook Pro.",
+  collections: "Collections are part of Palatebook Pro.",
+  export: "Export is part of Palatebook Pro.",
+};
+
+export type PaywallReason = keyof typeof PAYWALL_MESSAGES;

@@ -58,6 +58,12 @@ export type Settings = {
   recentSearches: string[];
   proActive: boolean;
   proCheckedAt: string | null;
+  /** Set once proCheckedAt was too old, so that setting the clock back does not restore Pro. */
+  proCacheExpired: boolean;
+  /** When a check found that the subscription had lapsed. */
+  proEndedAt: string | null;
+  /** When a purchase began to await approval or payment. */
+  purchasePendingAt: string | null;
   examplesLoaded: boolean;
   /** The category of the last entry created, preselected for the next one. */
   lastCategory: EntryCategory;

@@ -3,6 +3,7 @@ import type { z } from "zod";
 import { truncateWriteAheadLog } from "@/db/database";
 import { writeSettings } from "@/db/settings-repository";
 import type { Database } from "@/db/tables";
+import type { PaywallReason } from "@/lib/entitlement";
 import type { Settings } from "@/lib/types";
 import { readClock } from "@/store/clock/clock-thunks";
 import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
@@ -10,8 +11,9 @@ import { loadRemainingEntries } from "@/store/journal/load-remaining-entries";
 import type { RootState } from "./root-reducer";
 import { getDatabase, type AppThunk, type ThunkContext } from "./thunk-context";
 import {
+  InvalidWriteError,
+  ProRequiredError,
   toWriteFailure,
-  WriteRejectedError,
   type WriteResult,
 } from "./write-result";
 
@@ -68,14 +70,19 @@ export function eraseAfterWrite(deleteWrite: WriteThunk): WriteThunk {
   };
 }
 
-export function assertPro(state: RootState): void {
-  if (!selectIsPro(state))
-    throw new WriteRejectedError("pro-required", "This needs Palatebook Pro.");
+export function assertPro(
+  state: RootState,
+  paywallReason: PaywallReason,
+): void {
+  if (!selectIsPro(state)) throw new ProRequiredError(paywallReason);
 }
 
-export function createProWrite(runStatements: TransactionBody): WriteThunk {
+export function createProWrite(
+  paywallReason: PaywallReason,
+  runStatements: TransactionBody,
+): WriteThunk {
   return createWrite((context) => {
-    assertPro(context.state);
+    assertPro(context.state, paywallReason);
     return runStatements(context);
   });
 }
@@ -86,8 +93,7 @@ export function parseInput<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  throw new WriteRejectedError(
-    "invalid",
+  throw new InvalidWriteError(
     result.error.issues.map(({ message }) => message).join(" "),
   );
 }
@@ -97,10 +103,7 @@ export function requireRecord<StoredRecord>(
   recordName: string,
 ): StoredRecord {
   if (record) return record;
-  throw new WriteRejectedError(
-    "invalid",
-    `This ${recordName} has been deleted.`,
-  );
+  throw new InvalidWriteError(`This ${recordName} has been deleted.`);
 }
 
 /** Stores the current settings with changes applied, and returns them. */

@@ -73,6 +73,14 @@ describe("prebuild output", () => {
     expect(manifest).toContain('android:allowBackup="true"');
   });
 
+  it("keeps the purchase sheet open across a switch to another app on Android", () => {
+    expect(
+      readGeneratedFile("android/app/src/main/AndroidManifest.xml").match(
+        /android:launchMode="\w+"/g,
+      ),
+    ).toEqual(['android:launchMode="singleTop"']);
+  });
+
   it("declares no tracking and no collected data on iOS", () => {
     const privacyManifest = readGeneratedFile(
       "ios/Palatebook/PrivacyInfo.xcprivacy",
@@ -99,3 +107,12 @@ it.each(["apple", "android"])(
     ).toContain("StoreBillingModule");
   },
 );
+
+it("gives the dev project the release's application ids", () => {
+  const { applicationId } = JSON.parse(readFileSync("store-products.json"));
+
+  expect(JSON.parse(execSync("npx expo config dev --json"))).toMatchObject({
+    ios: { bundleIdentifier: applicationId },
+    android: { package: applicationId },
+  });
+});

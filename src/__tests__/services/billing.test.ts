@@ -53,11 +53,8 @@ const FAILURES = [
   ["storekit", ["userCancelled"], "cancelled"],
   ["storekit", ["networkError", "systemError"], "unreachable"],
   ["storekit", ["other"], "failed"],
-  [
-    "module",
-    ["productNotLoaded", "activityUnavailable", "purchaseInProgress"],
-    "failed",
-  ],
+  ["module", ["productNotLoaded", "activityUnavailable"], "failed"],
+  ["module", ["purchaseInProgress"], "in-progress"],
 ].flatMap(([source, codes, expected]) =>
   codes.map((code) => [source, code, expected]),
 );
@@ -109,6 +106,7 @@ describe("purchases", () => {
           queryPurchases: purchases,
         });
         expect(await billing.purchase("yearly", signal)).toBe(expected);
+        await jest.advanceTimersByTimeAsync(0);
         expect(nativeModule.acknowledgePurchase.mock.calls).toEqual(
           expected === "active" ? [["token"]] : [],
         );
@@ -144,17 +142,67 @@ describe("purchases", () => {
     expect(nativeModule.acknowledgePurchase).toHaveBeenCalledTimes(2);
   });
 
+  it("retries a transient acknowledgement failure with backoff, without another check", async () => {
+    const { billing, nativeModule } = createAdapter({
+      launchPurchase: createPurchases({
+        purchaseToken: "token",
+        isAcknowledged: false,
+      }),
+    });
+    nativeModule.acknowledgePurchase
+      .mockResolvedValueOnce(createFailure("play", 2))
+      .mockRejectedValueOnce(new Error("Service disconnected"));
+    await billing.purchase("yearly", signal);
+
+    const callCounts = [];
+    for (const durationMs of [1_000, 2_000, 4_000, 2_000, 3_600_000]) {
+      await jest.advanceTimersByTimeAsync(durationMs);
+      callCounts.push(nativeModule.acknowledgePurchase.mock.calls.length);
+    }
+    expect(callCounts).toEqual([1, 2, 2, 3, 3]);
+  });
+
   it.each([
-    ["userCancelled", { active: true, expiresAt: null }],
+    [true, "active"],
+    [false, "failed"],
+  ])(
+    "given an expired transaction that a query lists: %s, reports %s",
+    async (isListed, expected) => {
+      const expiredPurchases = createPurchases({ expiresAtMs: 1_000 }, "ios");
+      const { billing } = createAdapter(
+        {
+          launchPurchase: expiredPurchases,
+          queryPurchases: isListed
+            ? expiredPurchases
+            : { ok: true, purchases: [] },
+        },
+        { platform: "ios" },
+      );
+
+      expect(await billing.purchase("yearly", signal)).toBe(expected);
+    },
+  );
+
+  it.each([
+    ["userCancelled", "cancelled"],
     ["networkError", "unreachable"],
     ["other", "unreachable"],
-  ])("restores after the sync failure %s with %j", async (code, expected) => {
-    const { billing } = createAdapter({
-      syncPurchases: createFailure("storekit", code),
-      queryPurchases: createPurchases(),
-    });
-    expect(await getOutcome(billing.restore())).toEqual(expected);
-  });
+  ])(
+    "after the sync failure %s restores a listed subscription, and otherwise is %s",
+    async (code, expected) => {
+      const syncPurchases = createFailure("storekit", code);
+
+      expect(
+        await createAdapter({
+          syncPurchases,
+          queryPurchases: createPurchases(),
+        }).billing.restore(),
+      ).toEqual({ active: true, expiresAt: null });
+      expect(
+        await getOutcome(createAdapter({ syncPurchases }).billing.restore()),
+      ).toBe(expected);
+    },
+  );
 });
 
 describe("offers", () => {

@@ -103,14 +103,21 @@ describe("purchase", () => {
           failure: { source: "play", code: 1 },
         }),
     ],
-  ])("changes nothing when it is %s", async (expected, configureFake) => {
-    const app = await createTestStore();
-    const expectedTables = app.database.readAllTables();
-    configureFake(app.fakeStore);
-    app.device.timeMs += 1_000;
-    expect(await app.dispatch(purchase)).toBe(expected);
-    expect(app.database.readAllTables()).toEqual(expectedTables);
-  });
+  ])(
+    "changes nothing but the pending time when it is %s",
+    async (expected, configureFake) => {
+      const app = await createTestStore();
+      const expectedTables = app.database.readAllTables();
+      configureFake(app.fakeStore);
+      app.device.timeMs += 1_000;
+      if (expected === "pending")
+        expectedTables.settings[0].purchasePendingAt = new Date(
+          app.device.timeMs,
+        ).toISOString();
+      expect(await app.dispatch(purchase)).toBe(expected);
+      expect(app.database.readAllTables()).toEqual(expectedTables);
+    },
+  );
 
   it("never grants Pro in a release build without the native module", async () => {
     const environment = await createTestEnvironment();

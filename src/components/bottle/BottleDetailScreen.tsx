@@ -19,6 +19,7 @@ export function BottleDetailScreen({ bottleId }: { bottleId: string }) {
   return (
     <ProDetailScreen
       title="Bottle"
+      paywallReason="cellar"
       editLabel="Edit"
       onEdit={() => router.navigate(`/bottles/${bottleId}/edit`)}
       deleteTitle="Delete this bottle?"

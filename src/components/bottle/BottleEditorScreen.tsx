@@ -30,7 +30,7 @@ export function BottleEditorScreen({ bottle }: { bottle?: Bottle }) {
       isSaving={isSaving}
       onSave={() => saveForm(navigateBack)}
     >
-      <FreeTierBanner message="Saving a bottle needs Pro" />
+      <FreeTierBanner reason="cellar" message="Saving a bottle needs Pro" />
       <FormScrollView anchors={anchors}>
         <BottleInputs form={form} shouldFocusName={!bottle} />
       </FormScrollView>

@@ -17,7 +17,7 @@ import { CellarBottleRow } from "./CellarBottleRow";
 
 const PREVIEW = {
   title: "Know what’s in your cellar",
-  message: "The cellar is part of Palatebook Pro.",
+  reason: "cellar" as const,
   features: [
     {
       icon: "bottle-wine-outline",

@@ -56,6 +56,7 @@ export function CollectionDetailScreen({
   return (
     <ProDetailScreen
       title="Collection"
+      paywallReason="collections"
       editLabel="Rename"
       onEdit={() => setIsRenaming(true)}
       deleteTitle="Delete this collection?"

@@ -10,7 +10,7 @@ import { CollectionNameDialog } from "./CollectionNameDialog";
 
 const PREVIEW = {
   title: "Group tastings your way",
-  message: "Collections are part of Palatebook Pro.",
+  reason: "collections" as const,
   features: [
     {
       icon: "bookmark-multiple-outline",

@@ -29,7 +29,7 @@ export function EntryCollections({ entryId }: { entryId: string }) {
   const closeDialog = () => setOpenDialog(null);
 
   async function openPicker() {
-    if (await requireAccess())
+    if (await requireAccess("collections"))
       setOpenDialog(collections.length > 0 ? "picker" : "name");
   }
 

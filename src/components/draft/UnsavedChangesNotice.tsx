@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { AppButton } from "@/components/ui/AppButton";
 import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import type { Entry } from "@/lib/types";
 import { DiscardDraftDialog } from "./DiscardDraftDialog";
@@ -18,11 +19,9 @@ export function UnsavedChangesNotice({
 
   return (
     <>
-      <NoticeBanner
-        icon="pencil-outline"
-        message={message}
-        action={{ label: "Revert", onPress: () => setIsConfirming(true) }}
-      />
+      <NoticeBanner icon="pencil-outline" message={message}>
+        <AppButton onPress={() => setIsConfirming(true)}>Revert</AppButton>
+      </NoticeBanner>
       {isConfirming && (
         <DiscardDraftDialog
           isEdit

@@ -79,7 +79,12 @@ export function ScreenLayout({
           offset={{ opened: bottomInset }}
           style={[styles.footer, { paddingBottom: bottomInset }]}
         >
-          <View style={[layout.column, styles.footerContent]}>{footer}</View>
+          <View
+            testID="screen-footer"
+            style={[layout.column, styles.footerContent]}
+          >
+            {footer}
+          </View>
         </KeyboardStickyView>
       )}
     </View>

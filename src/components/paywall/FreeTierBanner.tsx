@@ -1,36 +1,28 @@
-import { MutedText } from "@/components/ui/AppText";
+import { AppButton } from "@/components/ui/AppButton";
 import { NoticeBanner } from "@/components/ui/NoticeBanner";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useAppSelector } from "@/hooks/use-store";
-import { UNCONFIRMED_SUBSCRIPTION_MESSAGE } from "@/lib/entitlement";
-import { selectProStatus } from "@/store/entitlement/entitlement-selectors";
+import type { PaywallReason } from "@/lib/entitlement";
+import {
+  selectIsPro,
+  selectSubscriptionNotice,
+} from "@/store/entitlement/entitlement-selectors";
 
-type FreeTierBannerProps = {
-  icon?: string;
-  message?: string;
-  actionLabel?: string;
-};
+type FreeTierBannerProps = { reason: PaywallReason; message?: string };
 
-/** Leads to the paywall, and is hidden from Pro users. By default it explains read-only content. */
+/** Explains read-only content and leads to the paywall. It is hidden from Pro users. */
 export function FreeTierBanner({
-  icon = "lock-outline",
+  reason,
   message = "Read-only without Pro",
-  actionLabel = "Unlock",
 }: FreeTierBannerProps) {
-  const proStatus = useAppSelector(selectProStatus);
+  const isPro = useAppSelector(selectIsPro);
+  const notice = useAppSelector(selectSubscriptionNotice);
   const requireAccess = useProGate();
-  if (proStatus === "active") return null;
+  if (isPro) return null;
+
   return (
-    <NoticeBanner
-      icon={icon}
-      message={message}
-      action={{ label: actionLabel, onPress: requireAccess }}
-    >
-      {proStatus === "unconfirmed" && (
-        <MutedText variant="bodySmall">
-          {UNCONFIRMED_SUBSCRIPTION_MESSAGE}
-        </MutedText>
-      )}
+    <NoticeBanner icon="lock-outline" message={message} detail={notice}>
+      <AppButton onPress={() => requireAccess(reason)}>Unlock</AppButton>
     </NoticeBanner>
   );
 }

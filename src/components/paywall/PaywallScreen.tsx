@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useState } from "react";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { AppButton } from "@/components/ui/AppButton";
@@ -11,16 +11,16 @@ import { SectionCard } from "@/components/ui/SectionCard";
 import { usePaywall } from "@/hooks/entitlement/use-paywall";
 import { navigateBack } from "@/hooks/navigate-back";
 import { useAppSelector } from "@/hooks/use-store";
-import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import {
   FREE_ENTRY_LIMIT,
+  PAYWALL_MESSAGES,
   UNCONFIRMED_SUBSCRIPTION_MESSAGE,
+  type PaywallReason,
 } from "@/lib/entitlement";
 import type { PlanId } from "@/services/billing/billing-service";
 import { selectProStatus } from "@/store/entitlement/entitlement-selectors";
 import { layout } from "@/styles/layout";
-import { SPACING } from "@/styles/tokens";
-import { BILLING_MESSAGES } from "./billing-messages";
+import { PaywallFooter } from "./PaywallFooter";
 import { PlanOption } from "./PlanOption";
 
 const BENEFITS = [
@@ -46,50 +46,17 @@ const BENEFITS = [
   },
 ];
 
-export function PaywallScreen() {
-  const { colors } = useThemeTokens();
+export function PaywallScreen({ reason }: { reason: PaywallReason }) {
   const proStatus = useAppSelector(selectProStatus);
-  const { plans, outcome, isBusy, startPurchase, startRestore, reloadPlans } =
-    usePaywall();
+  const paywall = usePaywall();
   const [planId, setPlanId] = useState<PlanId>("yearly");
-  const needsRetry = outcome === "unreachable" || (plans === null && !isBusy);
+  const { plans } = paywall;
 
   return (
     <ScreenLayout
       title="Palatebook Pro"
       actions={<AppButton onPress={navigateBack}>Close</AppButton>}
-      footer={
-        <>
-          {isBusy && (
-            <ActivityIndicator
-              aria-label="Contacting the store"
-              color={colors.primary}
-              style={styles.status}
-            />
-          )}
-          {outcome && (
-            <AppText
-              role="alert"
-              aria-live="polite"
-              variant="titleSmall"
-              style={[styles.status, layout.centeredText]}
-            >
-              {BILLING_MESSAGES[outcome]}
-            </AppText>
-          )}
-          <AppButton mode="outlined" disabled={isBusy} onPress={startRestore}>
-            Restore
-          </AppButton>
-          <AppButton
-            mode="contained"
-            disabled={isBusy}
-            onPress={needsRetry ? reloadPlans : () => startPurchase(planId)}
-            style={styles.mainButton}
-          >
-            {needsRetry ? "Retry" : "Purchase"}
-          </AppButton>
-        </>
-      }
+      footer={<PaywallFooter planId={planId} {...paywall} />}
     >
       {proStatus === "unconfirmed" && (
         <NoticeBanner
@@ -98,6 +65,7 @@ export function PaywallScreen() {
         />
       )}
       <ContentScrollView>
+        <AppText variant="titleMedium">{PAYWALL_MESSAGES[reason]}</AppText>
         {plans && (
           <View role="radiogroup" aria-label="Plan" style={layout.row}>
             {plans.map((plan) => (
@@ -135,7 +103,5 @@ export function PaywallScreen() {
 }
 
 const styles = StyleSheet.create({
-  status: { width: "100%", paddingVertical: SPACING.xs },
-  mainButton: { flexGrow: 1 },
   links: { justifyContent: "center" },
 });

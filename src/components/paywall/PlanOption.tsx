@@ -7,7 +7,7 @@ import type { Plan, PlanId } from "@/services/billing/billing-service";
 import { layout } from "@/styles/layout";
 import { RADIUS, SPACING } from "@/styles/tokens";
 
-const PLAN_LABELS: Record<PlanId, { name: string; period: string }> = {
+export const PLAN_LABELS: Record<PlanId, { name: string; period: string }> = {
   monthly: { name: "Monthly", period: "per month" },
   yearly: { name: "Yearly", period: "per year" },
 };

@@ -3,11 +3,13 @@ import { ConfirmationDialog } from "@/components/layout/ConfirmationDialog";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { AppIconButton } from "@/components/ui/AppIconButton";
 import { useAppSelector } from "@/hooks/use-store";
+import type { PaywallReason } from "@/lib/entitlement";
 import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { FreeTierBanner } from "./FreeTierBanner";
 
 type ProDetailScreenProps = {
   title: string;
+  paywallReason: PaywallReason;
   editLabel: string;
   onEdit: () => void;
   deleteTitle: string;
@@ -19,6 +21,7 @@ type ProDetailScreenProps = {
 /** The screen of a bottle or a collection, which is read-only without Pro. */
 export function ProDetailScreen({
   title,
+  paywallReason,
   editLabel,
   onEdit,
   deleteTitle,
@@ -49,7 +52,7 @@ export function ProDetailScreen({
         )
       }
     >
-      <FreeTierBanner />
+      <FreeTierBanner reason={paywallReason} />
       {children}
       {isConfirmingDelete && (
         <ConfirmationDialog

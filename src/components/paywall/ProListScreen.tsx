@@ -43,7 +43,7 @@ export function ProListScreen({
         <LockedPreview {...preview} />
       ) : (
         <>
-          <FreeTierBanner />
+          <FreeTierBanner reason={preview.reason} />
           {isEmpty ? (
             <ContentScrollView>
               <EmptyListView

@@ -1,16 +1,17 @@
-import { BILLING_MESSAGES } from "@/components/paywall/billing-messages";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { useServices } from "@/contexts/runtime-context";
 import { useSnackbar } from "@/contexts/snackbar-context";
+import { BILLING_MESSAGES } from "@/hooks/entitlement/billing-messages";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { formatEntryUsage } from "@/lib/entitlement";
 import {
-  formatEntryUsage,
-  UNCONFIRMED_SUBSCRIPTION_MESSAGE,
-} from "@/lib/entitlement";
-import { selectProStatus } from "@/store/entitlement/entitlement-selectors";
+  selectIsPurchasePending,
+  selectProStatus,
+  selectSubscriptionNotice,
+} from "@/store/entitlement/entitlement-selectors";
 import { restorePurchases } from "@/store/entitlement/entitlement-thunks";
 import { selectOwnEntryCount } from "@/store/entries/entry-selectors";
 
@@ -18,6 +19,8 @@ export function SubscriptionSection() {
   const dispatch = useAppDispatch();
   const { billing } = useServices();
   const proStatus = useAppSelector(selectProStatus);
+  const isPending = useAppSelector(selectIsPurchasePending);
+  const notice = useAppSelector(selectSubscriptionNotice);
   const ownEntryCount = useAppSelector(selectOwnEntryCount);
   const requireAccess = useProGate();
   const { showSnackbar } = useSnackbar();
@@ -48,12 +51,12 @@ export function SubscriptionSection() {
           icon="star-outline"
           title="Free plan"
           description={
-            proStatus === "unconfirmed"
-              ? UNCONFIRMED_SUBSCRIPTION_MESSAGE
-              : `${formatEntryUsage(ownEntryCount)} used`
+            isPending
+              ? BILLING_MESSAGES.pending
+              : (notice ?? `${formatEntryUsage(ownEntryCount)} used`)
           }
           trailingIcon="chevron-right"
-          onPress={() => requireAccess()}
+          onPress={() => requireAccess("entryLimit")}
         />
       )}
       <LabeledRow

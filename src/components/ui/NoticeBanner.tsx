@@ -1,38 +1,39 @@
 import type { ReactNode } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { SPACING } from "@/styles/tokens";
-import { AppButton } from "./AppButton";
 import { AppIcon } from "./AppIcon";
 import { MutedText } from "./AppText";
 
 type NoticeBannerProps = {
-  icon: string;
+  icon?: string;
   message: string;
-  action?: { label: string; onPress: () => void };
-  style?: StyleProp<ViewStyle>;
+  detail?: string;
+  /** Buttons. */
   children?: ReactNode;
 };
 
 export function NoticeBanner({
   icon,
   message,
-  action,
-  style,
+  detail,
   children,
 }: NoticeBannerProps) {
   const styles = useStyles();
   const { colors } = useThemeTokens();
+
   return (
-    <View style={[styles.banner, style]}>
-      <AppIcon name={icon} size={18} color={colors.onSurfaceVariant} />
-      <View style={styles.text}>
-        <MutedText>{message}</MutedText>
-        {children}
-      </View>
-      {action && (
-        <AppButton onPress={() => action.onPress()}>{action.label}</AppButton>
+    <View style={styles.banner}>
+      {icon !== undefined && (
+        <AppIcon name={icon} size={18} color={colors.onSurfaceVariant} />
       )}
+      <View style={[styles.text, icon !== undefined && styles.afterIcon]}>
+        <MutedText>{message}</MutedText>
+        {detail !== undefined && (
+          <MutedText variant="bodySmall">{detail}</MutedText>
+        )}
+      </View>
+      <View style={styles.buttons}>{children}</View>
     </View>
   );
 }
@@ -40,13 +41,21 @@ export function NoticeBanner({
 const useStyles = createStylesHook((colors) => ({
   banner: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    justifyContent: "flex-end",
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.xs,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surfaceVariant,
   },
-  text: { flex: 1, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+  text: {
+    flexGrow: 1,
+    flexBasis: 104,
+    paddingVertical: SPACING.sm,
+    paddingRight: SPACING.xs,
+  },
+  afterIcon: { marginLeft: SPACING.sm },
+  buttons: { flexDirection: "row" },
 }));

@@ -2,6 +2,7 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
 import { Keyboard } from "react-native";
 import { useAppStore } from "@/hooks/use-store";
+import type { PaywallReason } from "@/lib/entitlement";
 import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { evaluateEntitlement } from "@/store/entitlement/entitlement-thunks";
 
@@ -17,6 +18,7 @@ export function useProGate() {
   useFocusEffect(useCallback(() => resolveReturnRef.current?.(), []));
 
   return async function requireAccess(
+    reason: PaywallReason,
     selectHasAccess = selectIsPro,
   ): Promise<boolean> {
     store.dispatch(evaluateEntitlement());
@@ -24,7 +26,7 @@ export function useProGate() {
     await new Promise<void>((resolve) => {
       resolveReturnRef.current = resolve;
       Keyboard.dismiss();
-      router.navigate("/paywall");
+      router.navigate({ pathname: "/paywall", params: { reason } });
     });
     return selectHasAccess(store.getState());
   };

@@ -52,7 +52,7 @@ export function useEntryEditor(session: EditorSession) {
   }
 
   async function openNextEntry() {
-    const canAddEntry = await requireAccess(selectCanAddEntry);
+    const canAddEntry = await requireAccess("lastFreeEntry", selectCanAddEntry);
     const state = store.getState();
     showSnackbar(
       selectIsPro(state)

@@ -11,7 +11,7 @@ export function useEntryNavigation() {
   const { createId } = useServices();
 
   async function openNewEntry(source: PrefillSource = {}) {
-    if (!(await requireAccess(selectCanAddEntry))) return;
+    if (!(await requireAccess("entryLimit", selectCanAddEntry))) return;
     router.navigate({
       pathname: "/entries/new",
       params: { entryId: createId(), ...source },
@@ -19,7 +19,11 @@ export function useEntryNavigation() {
   }
 
   async function openEntryEditor(entry: Entry) {
-    if (entry.isExample && !(await requireAccess(selectCanAddEntry))) return;
+    if (
+      entry.isExample &&
+      !(await requireAccess("entryLimit", selectCanAddEntry))
+    )
+      return;
     router.navigate(`/entries/${entry.id}/edit`);
   }
 

@@ -36,7 +36,7 @@ export function useExport() {
   }
 
   async function writeFiles() {
-    if (!(await requireAccess())) return;
+    if (!(await requireAccess("export"))) return;
     setState({ status: "writing", progress: 0 });
     const result = await dispatch(
       exportJournal((progress) => setState({ status: "writing", progress })),

@@ -4,14 +4,17 @@ import type {
   NativeResult,
 } from "../../../modules/store-billing/types";
 import type { Entitlement, PurchaseOutcome } from "./billing-service";
+import type { StoreCatalog } from "./store-catalog";
 
-type FailureClass = "cancelled" | "unreachable" | "already-owned" | "failed";
+type FailureClass =
+  "cancelled" | "unreachable" | "already-owned" | "in-progress" | "failed";
 
 /** Every code that is not listed is "failed". */
 const FAILURE_CLASSES: Partial<Record<NativeFailure["code"], FailureClass>> = {
   userCancelled: "cancelled",
   networkError: "unreachable",
   systemError: "unreachable",
+  purchaseInProgress: "in-progress",
   [-3]: "unreachable", // SERVICE_TIMEOUT
   [-1]: "unreachable", // SERVICE_DISCONNECTED
   1: "cancelled", // USER_CANCELED
@@ -50,10 +53,17 @@ export function isActivePurchase({
   return state === "purchased" && !revokedAtMs;
 }
 
-export function toEntitlement(purchases: NativePurchase[]): Entitlement {
+export function toEntitlement(
+  purchases: NativePurchase[],
+  { listsPendingPurchases }: StoreCatalog,
+): Entitlement {
   const purchase = purchases.find(isActivePurchase);
   return {
     active: purchase !== undefined,
+    isPending:
+      listsPendingPurchases && !purchase
+        ? toPurchaseOutcome(purchases) === "pending"
+        : undefined,
     expiresAt: purchase?.expiresAtMs
       ? new Date(purchase.expiresAtMs).toISOString()
       : null,

@@ -1,4 +1,4 @@
-import { getNetworkStateAsync } from "expo-network";
+import { addNetworkStateListener, getNetworkStateAsync } from "expo-network";
 import { Linking, Platform } from "react-native";
 import { getStoreBillingModule } from "../../../modules/store-billing";
 import type { BillingDependencies } from "./create-billing-service";
@@ -9,6 +9,7 @@ export function getDeviceBillingDependencies(): BillingDependencies {
     nativeModule: getStoreBillingModule(),
     catalog: STORE_CATALOGS[Platform.OS === "ios" ? "ios" : "android"],
     getNetworkState: getNetworkStateAsync,
+    addNetworkListener: addNetworkStateListener,
     openUrl: (url) => Linking.openURL(url),
   };
 }

@@ -5,15 +5,18 @@ import type { PlanId } from "./billing-service";
 export type StoreCatalog = {
   plans: Record<PlanId, { productId: string; basePlanId?: string }>;
   managementUrl: string;
+  listsPendingPurchases: boolean;
 };
 
 export const STORE_CATALOGS: Record<"ios" | "android", StoreCatalog> = {
   ios: {
     plans: storeProducts.ios,
+    listsPendingPurchases: false,
     managementUrl: "https://apps.apple.com/account/subscriptions",
   },
   android: {
     plans: storeProducts.android,
+    listsPendingPurchases: true,
     managementUrl: `https://play.google.com/store/account/subscriptions?sku=${storeProducts.android.monthly.productId}&package=${storeProducts.applicationId}`,
   },
 };

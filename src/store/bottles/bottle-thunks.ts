@@ -18,17 +18,20 @@ export function saveBottle(
   bottleId: string,
   values: BottleFormValues,
 ): WriteThunk {
-  return createProWrite(async ({ transaction, state, currentTime }) => {
-    const bottle = {
-      ...parseInput(createBottleFormSchema(currentTime), values),
-      id: bottleId,
-      createdAt:
-        selectBottleById(state, bottleId)?.createdAt ??
-        currentTime.toISOString(),
-    };
-    await repository.upsertBottle(transaction, bottle);
-    return bottleSaved(bottle);
-  });
+  return createProWrite(
+    "cellar",
+    async ({ transaction, state, currentTime }) => {
+      const bottle = {
+        ...parseInput(createBottleFormSchema(currentTime), values),
+        id: bottleId,
+        createdAt:
+          selectBottleById(state, bottleId)?.createdAt ??
+          currentTime.toISOString(),
+      };
+      await repository.upsertBottle(transaction, bottle);
+      return bottleSaved(bottle);
+    },
+  );
 }
 
 /** Relative to the stored quantity, so each of several rapid calls counts; it stops at 0. */
@@ -36,7 +39,7 @@ export function changeBottleQuantity(
   bottleId: string,
   delta: number,
 ): WriteThunk {
-  return createProWrite(async ({ transaction, state }) => {
+  return createProWrite("cellar", async ({ transaction, state }) => {
     const storedBottle = requireRecord(
       selectBottleById(state, bottleId),
       "bottle",
@@ -52,7 +55,7 @@ export function changeBottleQuantity(
 
 export function deleteBottle(bottleId: string): WriteThunk {
   return eraseAfterWrite(
-    createProWrite(async ({ transaction }) => {
+    createProWrite("cellar", async ({ transaction }) => {
       await repository.deleteBottle(transaction, bottleId);
       return bottleDeleted(bottleId);
     }),

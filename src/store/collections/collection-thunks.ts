@@ -9,7 +9,7 @@ import {
   type WriteContext,
   type WriteThunk,
 } from "@/store/write-path";
-import { WriteRejectedError } from "@/store/write-result";
+import { InvalidWriteError } from "@/store/write-result";
 import {
   collectionDeleted,
   collectionSaved,
@@ -38,7 +38,7 @@ export function saveCollection(
   typedName: string,
   entryId?: string,
 ): WriteThunk {
-  return createProWrite(async (context) => {
+  return createProWrite("collections", async (context) => {
     const { transaction, state, currentTime } = context;
     const name = parseInput(collectionNameSchema, typedName);
     const conflictingCollection = await repository.findCollectionByName(
@@ -46,8 +46,7 @@ export function saveCollection(
       name,
     );
     if (conflictingCollection && conflictingCollection.id !== collectionId) {
-      throw new WriteRejectedError(
-        "invalid",
+      throw new InvalidWriteError(
         `You already have a collection called “${conflictingCollection.name}”.`,
       );
     }
@@ -66,7 +65,7 @@ export function saveCollection(
 }
 
 export function deleteCollection(collectionId: string): WriteThunk {
-  return createProWrite(async ({ transaction }) => {
+  return createProWrite("collections", async ({ transaction }) => {
     await repository.deleteCollection(transaction, collectionId);
     return collectionDeleted(collectionId);
   });
@@ -76,7 +75,7 @@ export function setMembership(
   member: CollectionMember,
   isMember: boolean,
 ): WriteThunk {
-  return createProWrite(async (context) => {
+  return createProWrite("collections", async (context) => {
     const collection = requireRecord(
       selectCollectionById(context.state, member.collectionId),
       "collection",

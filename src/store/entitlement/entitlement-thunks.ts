@@ -1,31 +1,72 @@
+import { millisecondsInDay } from "date-fns/constants";
+import { getElapsedMs, isProCacheTooOld } from "@/lib/entitlement";
+import type { Settings } from "@/lib/types";
 import type {
+  Entitlement,
   PlanId,
   PurchaseOutcome,
 } from "@/services/billing/billing-service";
 import { readClock } from "@/store/clock/clock-thunks";
 import { saveSettings } from "@/store/settings/settings-thunks";
 import type { AppThunk } from "@/store/thunk-context";
+import { selectIsPurchasePending } from "./entitlement-selectors";
+
+// StoreKit reports no declined request, and Apple discards an unanswered one after a day.
+const UNLISTED_PENDING_LIFETIME_MS = millisecondsInDay;
 
 export type BillingOutcome =
-  PurchaseOutcome | "inactive" | "unreachable" | "storage-failed";
+  | PurchaseOutcome
+  | "inactive"
+  | "restore-cancelled"
+  | "unreachable"
+  | "storage-failed";
 
-/** Compares the cached entitlement with the clock again. */
+/** Compares the cached entitlement with the clock again, and records its expiry. */
 export function evaluateEntitlement(): AppThunk<void> {
-  return (dispatch) => {
-    dispatch(readClock());
+  return (dispatch, getState) => {
+    const currentTimeMs = dispatch(readClock()).getTime();
+    const isNewlyExpired = (settings: Settings) =>
+      settings.proActive &&
+      !settings.proCacheExpired &&
+      isProCacheTooOld(settings, currentTimeMs);
+    if (!isNewlyExpired(getState().settings)) return;
+    // Tested again inside the write, because a successful check can be queued before it.
+    void dispatch(
+      saveSettings((_timestamp, settings) =>
+        isNewlyExpired(settings) ? { proCacheExpired: true } : {},
+      ),
+    );
   };
 }
 
-function saveEntitlement(
-  proActive: boolean,
-): AppThunk<Promise<BillingOutcome>> {
-  return async (dispatch, _getState, context) => {
+function saveEntitlement({
+  active,
+  isPending,
+}: Omit<Entitlement, "expiresAt">): AppThunk<Promise<BillingOutcome>> {
+  return async (dispatch, getState, context) => {
     context.entitlementSequenceNumber += 1;
     const result = await dispatch(
-      saveSettings((proCheckedAt) => ({ proActive, proCheckedAt })),
+      saveSettings(
+        (timestamp, { proActive, proEndedAt, purchasePendingAt }) => {
+          const staysPending =
+            isPending ??
+            getElapsedMs(purchasePendingAt, Date.parse(timestamp)) <
+              UNLISTED_PENDING_LIFETIME_MS;
+          const lapseTimestamp = proActive ? timestamp : proEndedAt;
+          return {
+            proActive: active,
+            proCheckedAt: timestamp,
+            proCacheExpired: false,
+            proEndedAt: active ? null : lapseTimestamp,
+            purchasePendingAt:
+              !active && staysPending ? (purchasePendingAt ?? timestamp) : null,
+          };
+        },
+      ),
     );
     if (!result.ok) return "storage-failed";
-    return proActive ? "active" : "inactive";
+    if (active) return "active";
+    return selectIsPurchasePending(getState()) ? "pending" : "inactive";
   };
 }
 
@@ -37,9 +78,8 @@ export function checkEntitlement(): AppThunk<Promise<void>> {
     const entitlement = await context.billing
       .getEntitlement()
       .catch(() => null);
-    if (entitlement && sequenceNumber === context.entitlementSequenceNumber) {
-      await dispatch(saveEntitlement(entitlement.active));
-    }
+    if (entitlement && sequenceNumber === context.entitlementSequenceNumber)
+      await dispatch(saveEntitlement(entitlement));
   };
 }
 
@@ -48,25 +88,36 @@ export function purchasePlan(
   planId: PlanId,
   signal: AbortSignal,
 ): AppThunk<Promise<BillingOutcome>> {
-  return async (dispatch, _getState, { billing }) => {
-    const outcome = await billing
+  return async (dispatch, _getState, context) => {
+    const outcome = await context.billing
       .purchase(planId, signal)
       .catch(() => "unreachable" as const);
-    return outcome === "active" ? dispatch(saveEntitlement(true)) : outcome;
+    if (outcome === "pending") {
+      context.entitlementSequenceNumber += 1;
+      await dispatch(
+        saveSettings((purchasePendingAt) => ({ purchasePendingAt })),
+      );
+    }
+    return outcome === "active"
+      ? dispatch(saveEntitlement({ active: true }))
+      : outcome;
   };
 }
 
 export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {
-  return async (dispatch, _getState, context) => {
+  return async (dispatch, getState, context) => {
     const sequenceNumber = context.entitlementSequenceNumber;
     const entitlement = await context.billing.restore().catch(() => null);
     if (!entitlement) return "unreachable";
+    if (entitlement === "cancelled") return "restore-cancelled";
     // Like a check, an empty restore must not undo a purchase made while it ran.
     if (
-      !entitlement.active &&
-      sequenceNumber !== context.entitlementSequenceNumber
+      entitlement.active ||
+      sequenceNumber === context.entitlementSequenceNumber
     )
-      return "inactive";
-    return dispatch(saveEntitlement(entitlement.active));
+      return dispatch(saveEntitlement(entitlement));
+    return entitlement.isPending || selectIsPurchasePending(getState())
+      ? "pending"
+      : "inactive";
   };
 }

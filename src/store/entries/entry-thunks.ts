@@ -26,7 +26,7 @@ import {
   type WriteContext,
   type WriteThunk,
 } from "@/store/write-path";
-import { WriteRejectedError } from "@/store/write-result";
+import { ProRequiredError } from "@/store/write-result";
 import { selectEntryById } from "./entries-slice";
 
 async function assertBelowEntryLimit({ transaction, state }: WriteContext) {
@@ -34,10 +34,7 @@ async function assertBelowEntryLimit({ transaction, state }: WriteContext) {
   if (
     (await countEntries(transaction, { isExample: false })) >= FREE_ENTRY_LIMIT
   ) {
-    throw new WriteRejectedError(
-      "pro-required",
-      `The free journal holds ${FREE_ENTRY_LIMIT} entries.`,
-    );
+    throw new ProRequiredError("entryLimit");
   }
 }
 
@@ -69,7 +66,8 @@ export function saveEntry(
 
     if (!storedEntry || storedEntry.isExample)
       await assertBelowEntryLimit(context);
-    if (entry.bottleId !== (storedEntry?.bottleId ?? null)) assertPro(state);
+    if (entry.bottleId !== (storedEntry?.bottleId ?? null))
+      assertPro(state, "bottleLink");
 
     if (storedEntry) {
       await updateEntry(transaction, entry);

@@ -22,7 +22,7 @@ export function exportJournal(
   return async (dispatch, getState, context) => {
     const { fileSharing, getCurrentTime } = context;
     // An empty write waits for the whole journal and for earlier writes, and checks Pro.
-    const result = await dispatch(createProWrite(async () => null));
+    const result = await dispatch(createProWrite("export", async () => null));
     if (!result.ok) return result;
     const state = getState();
 

@@ -13,6 +13,9 @@ export const INITIAL_SETTINGS: Settings = {
   recentSearches: [],
   proActive: false,
   proCheckedAt: null,
+  proCacheExpired: false,
+  proEndedAt: null,
+  purchasePendingAt: null,
   examplesLoaded: false,
   lastCategory: "wine",
 };

@@ -28,13 +28,13 @@ export function BottleLinkField({
   if (bottles.length === 0) return null;
 
   async function openPicker() {
-    setIsPickerOpen(await requireAccess());
+    setIsPickerOpen(await requireAccess("bottleLink"));
   }
 
   async function changeLink(nextBottleId: string | null) {
     setIsPickerOpen(false);
     // Returning to the stored link needs no Pro, so a draft begun before a lapse can be saved.
-    if (nextBottleId === storedBottleId || (await requireAccess()))
+    if (nextBottleId === storedBottleId || (await requireAccess("bottleLink")))
       form.setFieldValue("bottleId", nextBottleId);
   }
 
