@@ -76,7 +76,7 @@ const config: ExpoConfig = {
         backgroundColor: "#FBF8F8",
         dark: {
           image: "./assets/images/splash-dark.png",
-          backgroundColor: "#1C1B1B",
+          backgroundColor: "#100E0E",
         },
       },
     ],

@@ -1,18 +1,18 @@
 import type { Score } from "@/lib/scores";
 import type { ThemeColors } from "./themes";
 
-function getScoreBand(score: number): keyof ThemeColors["scoreBands"] {
-  if (score >= 9) return "outstanding";
-  if (score >= 7.5) return "veryGood";
-  if (score >= 6) return "good";
-  return score >= 4 ? "fair" : "poor";
-}
+/** The lowest score of each band. The bands are narrow from 7 to 9, where most scores fall. */
+const BAND_MINIMUMS = [0, 5, 7, 7.5, 8, 8.5, 9];
 
 export function getScoreColors(colors: ThemeColors, score: Score) {
-  return score === null
-    ? { fill: colors.surfaceVariant, text: colors.onSurfaceVariant }
-    : {
-        fill: colors.scoreBands[getScoreBand(score)],
-        text: colors.onScoreBand,
-      };
+  const bandIndex =
+    score === null
+      ? -1
+      : BAND_MINIMUMS.findLastIndex((minimum) => score >= minimum);
+  return (
+    colors.scoreBands[bandIndex] ?? {
+      fill: colors.surfaceVariant,
+      text: colors.onSurfaceVariant,
+    }
+  );
 }

@@ -59,14 +59,15 @@ const lightColors = {
   placeholder: "#756567",
   highlight: "#FBE3A6",
   onHighlight: "#1C1B1B",
-  scoreBands: {
-    poor: "#9B3328",
-    fair: "#9C4F17",
-    good: "#7E6210",
-    veryGood: "#4C6B24",
-    outstanding: "#17604A",
-  },
-  onScoreBand: "#FFFFFF",
+  scoreBands: [
+    { fill: "#E9E9EC", text: "#4A474D" },
+    { fill: "#EEE4D8", text: "#52443A" },
+    { fill: "#F4E4A0", text: "#463A08" },
+    { fill: "#EDC043", text: "#3A2A00" },
+    { fill: "#E4823A", text: "#2E1400" },
+    { fill: "#B5323A", text: "#FFFFFF" },
+    { fill: "#470F26", text: "#FFFFFF" },
+  ],
 };
 
 const darkColors: typeof lightColors = {
@@ -87,7 +88,7 @@ const darkColors: typeof lightColors = {
   onError: "#690005",
   errorContainer: "#93000A",
   onErrorContainer: "#FFDAD6",
-  background: "#1C1B1B",
+  background: "#100E0E",
   onBackground: "#E6E1E1",
   surface: "#252323",
   onSurface: "#E6E1E1",
@@ -110,14 +111,15 @@ const darkColors: typeof lightColors = {
   placeholder: "#AD9A9C",
   highlight: "#6A5215",
   onHighlight: "#FFF4D6",
-  scoreBands: {
-    poor: "#EE9A8E",
-    fair: "#E9A872",
-    good: "#DDC06C",
-    veryGood: "#AECB7F",
-    outstanding: "#7FCFB0",
-  },
-  onScoreBand: "#1C1B1B",
+  scoreBands: [
+    { fill: "#38373B", text: "#CFCCD3" },
+    { fill: "#453B36", text: "#E2D5CA" },
+    { fill: "#504829", text: "#F4E9BC" },
+    { fill: "#86690C", text: "#FFFFFF" },
+    { fill: "#D2792B", text: "#1F0D00" },
+    { fill: "#F98B88", text: "#33060A" },
+    { fill: "#FFDDEB", text: "#470F26" },
+  ],
 };
 
 export const THEMES = {

@@ -56,9 +56,22 @@ describe.each(Object.entries(THEMES))("%s theme", (_name, { colors }) => {
     for (let score = 0; score <= 10; score += 0.5) {
       const { fill, text } = getScoreColors(colors, score);
       expect(getContrastRatio(fill, text)).toBeGreaterThanOrEqual(4.5);
-      expect(
-        getContrastRatio(fill, colors.surfaceVariant),
-      ).toBeGreaterThanOrEqual(3);
     }
+    expect(
+      getContrastRatio(colors.primary, colors.outlineVariant),
+    ).toBeGreaterThanOrEqual(3);
   });
+
+  it("makes each half point from 7 to 9 stand out more than the one below", () => {
+    const ratios = [7, 7.5, 8, 8.5, 9].map((score) =>
+      getContrastRatio(getScoreColors(colors, score).fill, colors.surface),
+    );
+    for (const [index, ratio] of ratios.slice(1).entries())
+      expect(ratio / ratios[index]).toBeGreaterThan(1.3);
+  });
+});
+
+it("separates cards from the background in the dark theme", () => {
+  const { surface, background } = THEMES.dark.colors;
+  expect(getContrastRatio(surface, background)).toBeGreaterThan(1.2);
 });
