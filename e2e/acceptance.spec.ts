@@ -49,7 +49,7 @@ test("3. nose 8 and palate 7.5 give 7.8 at the top of the Journal", async ({
 test("4. a blank name and year 3000 block saving", async ({ app }) => {
   await app.openJournal();
   await app.tapButton("Add tasting");
-  await app.fillFields({ Year: "3000", Location: "Home" });
+  await app.fillFields({ Year: "3000", "Add tag": "home" });
   await app.tapButton("Save");
   await expect(app.getText("Enter a name.")).toBeInViewport();
   await expect(
@@ -89,15 +89,17 @@ test("7. a flight scores the mean of its items", async ({ app }) => {
   await app.openJournal();
   await app.tapButton("Add tasting");
   await app.tapButton("Flight");
-  await app.fillFields({ "Drink name": "Three ryes" });
+  await app.fillFields({ "Flight title": "Three ryes" });
   await app.tapScores([8, 8, 8.5], 1);
+  await app.tapButton("Go to Glass 2");
   await app.tapScores([3.5, 3.5, 4], 2);
+  await app.tapButton("Go to Glass 3");
   await app.tapScores([9, 10, 9.5], 3);
   await app.saveEntry();
   await expect(app.getByRole("group", /^Score of Glass/)).toHaveText([
+    "9.5",
     "8.2",
     "3.7",
-    "9.5",
   ]);
   await expect(app.getOverallScore()).toHaveText("7.1");
 });
@@ -168,7 +170,7 @@ test("11. after a lapse all 40 entries are viewable, and + and Export are locked
   await expect(app.getButton("Go unlimited")).toHaveCount(0);
   await app.tapDevPanelButtons("Lapse subscription");
   await app.expectTexts("40 of 25 entries");
-  await page.setViewportSize({ width: 390, height: 4_400 });
+  await page.setViewportSize({ width: 390, height: 5_000 });
   await expect(app.getEntryRows()).toHaveCount(40);
 
   await app.tapButton("Add tasting");

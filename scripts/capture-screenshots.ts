@@ -81,7 +81,7 @@ for (const colorScheme of ["light", "dark"] as const) {
         await traverseScreens(
           app,
           createScreenCapture(app, size, `${outputDirectory}-full`),
-          TEXT_FACTORIES.longest,
+          TEXT_FACTORIES.createLongestText,
         );
       });
     });

@@ -8,18 +8,23 @@ const COVERED_SCREEN_RULE = `[role="main"] div[style*="display: none"] {
   content-visibility: hidden;
 }`;
 
+// Chromium redirects a touch to a button up to 10 px away, unless the touched element has an :active rule.
+const SCORE_SCALE_RULE = '[role="slider"] > :active { cursor: pointer; }';
+
 /** Makes the page behave as a phone does, where the app depends on it. */
 export function adaptDocument(): void {
   document.head.append(
     Object.assign(document.createElement("style"), {
-      textContent: COVERED_SCREEN_RULE,
+      textContent: COVERED_SCREEN_RULE + SCORE_SCALE_RULE,
     }),
   );
 
-  // A browser moves the focus to any tapped element, even when the app drops the tap.
+  // A browser moves the focus to any tapped element. On a phone, a tap on a button or a
+  // repeated tap leaves it in the text field.
   window.addEventListener("mousedown", (event) => {
-    const isOnFocusedElement = event.target === document.activeElement;
-    if (tapFilter.isRepeatedTouch() && !isOnFocusedElement)
+    const target = event.target as Element;
+    if (target === document.activeElement) return;
+    if (tapFilter.isRepeatedTouch() || target.closest("button"))
       event.preventDefault();
   });
 }

@@ -12,7 +12,7 @@ const routePaths = readdirSync("src/app", { recursive: true })
       .replace("[id]", "1"),
   );
 
-test("no deep link gets past the age gate", async ({ app, page }) => {
+test("no deep link bypasses the age gate", async ({ app, page }) => {
   expect(routePaths).toContain("/entries/1/edit");
   for (const path of [...routePaths, "/_sitemap", "/unknown/path"]) {
     await page.goto(path);

@@ -9,7 +9,7 @@ test("a reload restores every field of a 12-item flight, valid or not", async ({
   page,
 }) => {
   const texts = {
-    "Drink name": " Half typed",
+    "Flight title": " Half typed",
     Producer: "Casa",
     Year: "20",
     "Add flavor": "che",
@@ -19,13 +19,30 @@ test("a reload restores every field of a 12-item flight, valid or not", async ({
     Location: "Home",
   };
   await app.tapButton("Add tasting");
-  for (const name of ["Flight", "vanilla", "favorite", "Yesterday"])
+  const glassNumbers = Array.from({ length: 12 }, (_, index) => index + 1);
+  const getGlassTexts = (glassNumber) => ({
+    [`Name of Glass ${glassNumber}`]: `Drink ${glassNumber}`,
+    [`ABV of Glass ${glassNumber}`]: `${glassNumber},`,
+    [`Note on Glass ${glassNumber}`]: `Note ${glassNumber}`,
+  });
+  async function expectFieldTexts(textsByName) {
+    for (const [name, text] of Object.entries(textsByName))
+      await expect(app.getField(name)).toHaveValue(text);
+  }
+  for (const name of [
+    "Flight",
+    "vanilla",
+    "favorite",
+    "Tasted today",
+    "Yesterday",
+  ])
     await app.tapButton(name);
-  for (let number = 1; number <= 12; number++) {
-    if (number > 3) await app.tapButton("Add drink");
-    await app.tapScore(`Palate of Glass ${number}`, number / 2);
-    texts[`Name of Glass ${number}`] = `Drink ${number}`;
-    texts[`Note on Glass ${number}`] = `Note ${number}`;
+  for (const glassNumber of glassNumbers) {
+    await app.tapButton(
+      glassNumber > 3 ? "Add drink" : `Go to Glass ${glassNumber}`,
+    );
+    await app.tapScore(`Palate of Glass ${glassNumber}`, glassNumber / 2);
+    await app.fillFields(getGlassTexts(glassNumber));
   }
   await app.fillFields(texts);
   await page.waitForTimeout(DRAFT_DEADLINE_MS);
@@ -33,19 +50,24 @@ test("a reload restores every field of a 12-item flight, valid or not", async ({
   await page.goto("/");
   await app.expectTexts("Unfinished tasting", "0 of 25 entries");
   await app.tapButton("Resume Half typed");
-  for (const [name, text] of Object.entries(texts))
-    await expect(app.getField(name)).toHaveValue(text);
-  await expect(app.getByRole("group", /^Score of Glass/)).toHaveText(
-    Array.from({ length: 12 }, (_, index) => ((index + 1) / 2).toFixed(1)),
-  );
+  await app.tapButton(/^Tasted yesterday/);
+  await expectFieldTexts(texts);
   await expect(app.getButton(/^Remove (vanilla|favorite)$/)).toHaveCount(2);
   await expect(app.getButton("Yesterday")).toHaveAttribute(
     "aria-pressed",
     "true",
   );
 
-  await app.tapButton("Go to Glass 11");
-  await expect(app.getField("Name of Glass 11")).toBeInViewport();
+  await expect(app.getByTestId("later-glasses")).not.toBeEmpty();
+  // The selector follows the selection, so the next glass is always in view.
+  app.forbidsImplicitScroll = true;
+  for (const glassNumber of glassNumbers) {
+    await app.tapButton(`Go to Glass ${glassNumber}`);
+    await expectFieldTexts(getGlassTexts(glassNumber));
+    await expect(
+      app.getByRole("group", `Score of Glass ${glassNumber}`),
+    ).toHaveText((glassNumber / 2).toFixed(1));
+  }
 });
 
 test("reloading the editor reopens its draft", async ({ app, page }) => {
@@ -59,7 +81,7 @@ test("reloading the editor reopens its draft", async ({ app, page }) => {
   await expect(app.getButton("Resume Unnamed wine")).toBeVisible();
 });
 
-test("Edit resumes an entry's draft, and + leaves it alone", async ({
+test("Edit resumes an entry's draft, and + does not change it", async ({
   app,
 }) => {
   await app.addEntry({ "Drink name": "Barolo" });
@@ -118,7 +140,7 @@ for (const [actionName, buttonNames] of Object.entries(DRAFT_ENDING_BUTTONS)) {
   });
 }
 
-test("a change that is undone leaves no draft and no question", async ({
+test("a change that is undone leaves no draft and needs no confirmation", async ({
   app,
   page,
 }) => {

@@ -45,6 +45,17 @@ test.describe("a double tap has one effect", () => {
     await app.expectTexts("Removed “Fino”");
   });
 
+  test("on Remove glass, and on its Undo", async ({ app }) => {
+    await app.openJournal();
+    for (const name of ["Add tasting", "Flight"]) await app.tapButton(name);
+    await app.doubleTapButton("Remove Glass 1");
+    await expect(app.getButton(/^Go to Glass/)).toHaveCount(2);
+
+    await app.doubleTapButton("Undo");
+    await expect(app.getButton(/^Go to Glass/)).toHaveCount(3);
+    await expect(app.getOverallScore()).toHaveText("—");
+  });
+
   test("on a suggested flavor", async ({ app }) => {
     await app.openJournal();
     await app.tapButton("Add tasting");

@@ -1,4 +1,6 @@
+import { alea } from "seedrandom";
 import { expect, test } from "../helpers/fixtures";
+import { sendTap } from "../helpers/touch-screen";
 
 function expectSliderText(app, name, text) {
   return expect(app.getSlider(name)).toHaveAttribute("aria-valuetext", text);
@@ -14,6 +16,56 @@ test("one tap sets each of the 21 scores", async ({ app }) => {
     await app.tapScore("Nose", score);
     await expect(app.getOverallScore()).toHaveText(score.toFixed(1));
   }
+});
+
+test("taps with a finger's error set the intended score at least 85% of the time", async ({
+  app,
+  page,
+}) => {
+  const TAP_COUNT = 420;
+  const ERROR_DEVIATION = 8;
+  const random = alea("touch error");
+  // The Box-Muller transform.
+  const sampleError = () =>
+    ERROR_DEVIATION *
+    Math.sqrt(-2 * Math.log(1 - random())) *
+    Math.cos(2 * Math.PI * random());
+  const session = await page.context().newCDPSession(page);
+  const startTime = Date.now() / 1_000;
+  let hitCount = 0;
+
+  for (let tapIndex = 1; tapIndex <= TAP_COUNT; tapIndex++) {
+    // Consecutive targets are far apart, so a tap that sets nothing counts as a miss.
+    const score = ((tapIndex * 8) % 21) / 2;
+    const { x, y } = await app.getCenter(app.getScoreMark("Palate", score));
+    await sendTap(
+      session,
+      { x: x + sampleError(), y: y + sampleError() },
+      startTime + tapIndex,
+    );
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    if (
+      (await app.getSlider("Palate").getAttribute("aria-valuetext")) ===
+      `${score.toFixed(1)} out of 10`
+    )
+      hitCount++;
+  }
+
+  test.info().annotations.push({
+    type: "hit rate",
+    description: String(hitCount / TAP_COUNT),
+  });
+  expect(hitCount / TAP_COUNT).toBeGreaterThanOrEqual(0.85);
+});
+
+test("a tap at the scale's left edge sets 0 and unsets nothing", async ({
+  app,
+  page,
+}) => {
+  await app.tapScore("Nose", 8);
+  const { x, y, height } = await app.getBounds(app.getSlider("Nose"));
+  await page.touchscreen.tap(x + 1, y + height - 10);
+  await expectSliderText(app, "Nose", "0.0 out of 10");
 });
 
 test("a mouse click on a scale number sets that score", async ({

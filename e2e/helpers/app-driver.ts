@@ -1,8 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { TouchScreen, type Point } from "./touch-screen";
 
-const TRACK_INSET = 10;
-const MAX_SLIDER_INDEX = 21;
 const SCORE_NAMES = ["Nose", "Palate", "Finish"];
 
 type Name = string | RegExp;
@@ -12,7 +10,10 @@ export class AppDriver {
   readonly page: Page;
   readonly touchScreen: TouchScreen;
   tapCount = 0;
+  scrollCount = 0;
   doublesEveryTap = false;
+  /** Makes a tap fail unless its target is already in view and uncovered. */
+  forbidsImplicitScroll = false;
 
   constructor(page: Page) {
     this.page = page;
@@ -43,12 +44,13 @@ export class AppDriver {
     });
   }
 
-  async tapElement(locator: Locator, position?: Point) {
+  async tapElement(locator: Locator) {
     this.tapCount += 1;
-    if (this.doublesEveryTap && !position)
-      return this.doubleTapElement(locator);
+    if (this.forbidsImplicitScroll)
+      await expect(locator).toBeInViewport({ ratio: 0.9 });
+    if (this.doublesEveryTap) return this.doubleTapElement(locator);
     await this.touchScreen.separateTap(await this.getCenter(locator), () =>
-      locator.tap({ position }),
+      locator.tap(),
     );
   }
 
@@ -92,16 +94,12 @@ export class AppDriver {
     return { x: x + width / 2, y: y + height / 2 };
   }
 
-  async tapScore(sliderName: string, score: number) {
-    const slider = this.getSlider(sliderName);
-    const { width, height } = await this.getBounds(slider);
-    const x =
-      TRACK_INSET +
-      ((score * 2 + 1) / MAX_SLIDER_INDEX) * (width - 2 * TRACK_INSET);
-    await this.tapElement(slider, { x, y: height / 2 });
-  }
+  getScoreMark = (sliderName: string, score: number) =>
+    this.getSlider(sliderName).getByTestId(`score-mark-${score}`);
+  tapScore = (sliderName: string, score: number) =>
+    this.tapElement(this.getScoreMark(sliderName, score));
 
-  /** scores is [nose, palate, finish]; glassNumber selects a flight item. */
+  /** scores is [nose, palate, finish]; glassNumber is that of the selected glass. */
   async tapScores(scores: number[], glassNumber?: number) {
     for (const [index, score] of scores.entries()) {
       await this.tapScore(
@@ -113,6 +111,7 @@ export class AppDriver {
 
   /** A real touch drag from the center of locator. */
   async dragTouch(locator: Locator, deltaX: number, deltaY: number) {
+    this.scrollCount += 1;
     await this.touchScreen.sendDrag(
       await this.getCenter(locator),
       deltaX,
@@ -121,15 +120,19 @@ export class AppDriver {
   }
 
   /** Top to bottom. FlashList recycles its rows, so document order differs from screen order. */
-  listEntryNames() {
+  listEntryLabels() {
     return this.getEntryRows().evaluateAll((rows) =>
       rows
         .sort(
           (left, right) =>
             left.getBoundingClientRect().y - right.getBoundingClientRect().y,
         )
-        .map((row) => row.ariaLabel?.split(", ")[0]),
+        .map((row) => row.ariaLabel),
     );
+  }
+
+  async listEntryNames() {
+    return (await this.listEntryLabels()).map((label) => label?.split(", ")[0]);
   }
 
   /** On a detail screen; scores is [nose, palate, finish]. */
@@ -156,6 +159,8 @@ export class AppDriver {
   /** From the Journal to the Journal. */
   async addEntry(textsByName: Record<string, string>, scores: number[] = []) {
     await this.tapButton("Add tasting");
+    if (textsByName.Occasion ?? textsByName.Location)
+      await this.tapButton("Tasted today");
     await this.fillFields(textsByName);
     await this.tapScores(scores);
     await this.saveEntry();

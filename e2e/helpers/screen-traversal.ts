@@ -7,8 +7,8 @@ type ScreenVisitor = (screenName: string) => Promise<void>;
 type TextFactory = (typicalText: string, maxLength?: number) => string;
 
 export const TEXT_FACTORIES = {
-  typical: (typicalText) => typicalText,
-  longest: (typicalText, maxLength = 120) =>
+  keepTypicalText: (typicalText) => typicalText,
+  createLongestText: (typicalText, maxLength = 120) =>
     `${typicalText} `.repeat(maxLength).slice(0, maxLength).trim(),
 } satisfies Record<string, TextFactory>;
 
@@ -39,6 +39,8 @@ export async function traverseOnboarding(
   await visitScreen("journal-examples");
   await app.tapButton(/^Three Rieslings/);
   await visitScreen("flight-detail");
+  await app.tapButton(/^Kabinett/);
+  await visitScreen("glass-detail");
   await app.tapButton("Edit");
   await visitScreen("example-editor");
   await app.tapButton("Cancel");
@@ -91,6 +93,19 @@ async function traverseCapture(
   await app.tapButton("Log tasting from bottle");
   await app.tapScores([8.5, 9, 7.5]);
   await visitScreen("editor");
+  for (const [label, text] of Object.entries({
+    Nose: "Violets and smoked meat.",
+    Palate: "Dense, with fine tannin.",
+    Finish: "Long and peppery.",
+  })) {
+    await app.tapButton(`Add ${label} note`);
+    await app.fillFields({ [`${label} note`]: createText(text, 10_000) });
+  }
+  await app.fillFields({ ABV: "13,5" });
+  await visitScreen("editor-score-notes");
+  await app.tapElement(app.getButton("More").first());
+  await visitScreen("editor-flavor-families");
+  await app.tapButton("Fewer");
   await app.fillFields({
     "Add flavor": `${createText("blackberry", 30)}, ${createText("pepper", 30)},`,
     Notes: createText(
@@ -99,12 +114,13 @@ async function traverseCapture(
     ),
   });
   await visitScreen("editor-flavors");
+  await app.tapButton("Tasted today");
   await app.fillFields({
     "Add tag": `${createText("with food", 30)},`,
     Occasion: createText("Sunday dinner"),
     Location: createText("Home"),
   });
-  await app.getButton("Unlink bottle").scrollIntoViewIfNeeded();
+
   await visitScreen("editor-occasion");
   await app.tapButton(/^Old Quarry Syrah/);
   await visitScreen("bottle-picker");
@@ -136,18 +152,31 @@ async function traverseCapture(
   await visitScreen("editor-suggestions");
   await app.tapButton("Flight");
   await app.fillFields({
-    "Drink name": createText("Northern Syrahs"),
+    "Flight title": createText("Northern Syrahs"),
     "Name of Glass 1": createText("Hillside Syrah"),
   });
+  await app.tapButton("Go to Glass 2");
   await app.tapScores([7, 6.5], 2);
+  for (let glassNumber = 4; glassNumber <= 6; glassNumber++)
+    await app.tapButton("Add drink");
+  await app.tapButton("Go to Glass 1");
   await app.tapScores([8, 8.5, 8], 1);
   await app.tapButton("Go to Glass 1");
   await visitScreen("flight-editor");
+  await app.getButton("Flight of wine").scrollIntoViewIfNeeded();
+  await visitScreen("flight-fields");
+  await app.tapButton("Name the glasses");
+  await visitScreen("glass-naming");
   await app.tapButton("Cancel");
   await visitScreen("leave-confirmation");
   await app.tapButton("Finish later");
   await expect(app.getButton(/^Resume/)).toBeVisible();
   await visitScreen("journal");
+  await app.tapButton("Sort: Newest");
+  await app.tapButton("Wine");
+  await visitScreen("journal-filtered");
+  await app.tapButton("Wine");
+  await app.tapButton("Sort: Highest");
 }
 
 async function traverseOtherScreens(
@@ -158,6 +187,9 @@ async function traverseOtherScreens(
   await visitScreen("collections");
   await app.tapButton(/^Winter reds/);
   await visitScreen("collection-detail");
+  await app.tapButton("Add tastings");
+  await visitScreen("member-picker");
+  await app.tapButton("Done");
   await app.tapButton("Back");
   await app.tapButton("Back");
 
@@ -205,7 +237,7 @@ async function traverseOtherScreens(
 export async function traverseScreens(
   app: AppDriver,
   visitScreen: ScreenVisitor,
-  createText: TextFactory = TEXT_FACTORIES.typical,
+  createText: TextFactory = TEXT_FACTORIES.keepTypicalText,
 ) {
   await traverseCellar(app, visitScreen, createText);
   await traverseCapture(app, visitScreen, createText);

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { CDPSession, Page } from "@playwright/test";
 import { REPEAT_DISTANCE, REPEAT_INTERVAL_MS } from "@/lib/tap-filter";
 import { waitForTimeout } from "@/lib/timers";
 
@@ -7,6 +7,24 @@ const DRAG_STEP_COUNT = 12;
 const DRAG_END_PAUSE_MS = 200;
 
 export type Point = { x: number; y: number };
+
+/** timestamp is the time that the touch events report, in epoch seconds. */
+export async function sendTap(
+  session: CDPSession,
+  point: Point,
+  timestamp: number,
+) {
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [point],
+    timestamp,
+  });
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+    timestamp,
+  });
+}
 
 /** Sends touches at page coordinates. */
 export class TouchScreen {
@@ -17,14 +35,14 @@ export class TouchScreen {
     this.page = page;
   }
 
-  /** Runs sendTap late enough that the app cannot take it for a repeat of the previous tap. */
-  async separateTap(point: Point, sendTap: () => Promise<void>) {
+  /** Runs performTap late enough that the app cannot take it for a repeat of the previous tap. */
+  async separateTap(point: Point, performTap: () => Promise<void>) {
     const { x, y, timeMs } = this.previousTap;
     if (Math.hypot(point.x - x, point.y - y) <= 2 * REPEAT_DISTANCE)
       await waitForTimeout(
         Math.max(0, timeMs + REPEAT_INTERVAL_MS - Date.now()),
       );
-    await sendTap();
+    await performTap();
     this.previousTap = { ...point, timeMs: Date.now() };
   }
 
@@ -34,17 +52,7 @@ export class TouchScreen {
     const startTimeMs = Date.now();
     for (const delayMs of [0, DOUBLE_TAP_INTERVAL_MS]) {
       await waitForTimeout(delayMs);
-      const timestamp = (startTimeMs + delayMs) / 1_000;
-      await session.send("Input.dispatchTouchEvent", {
-        type: "touchStart",
-        touchPoints: [point],
-        timestamp,
-      });
-      await session.send("Input.dispatchTouchEvent", {
-        type: "touchEnd",
-        touchPoints: [],
-        timestamp,
-      });
+      await sendTap(session, point, (startTimeMs + delayMs) / 1_000);
     }
     await session.detach();
     // Lets a wrongly accepted second tap take effect before the caller asserts.

@@ -19,6 +19,7 @@ function createScrollAnchors() {
       anchorsByName.set(name, view);
       return () => void anchorsByName.delete(name);
     },
+    scrollToTop: () => scrollView?.scrollTo({ y: 0, animated: false }),
     scrollToAnchor(name: string) {
       if (!contentView) return;
       anchorsByName.get(name)?.measureLayout(contentView, (_x, y) =>
@@ -39,6 +40,11 @@ export function useScrollAnchors(): ScrollAnchors {
   return useState(createScrollAnchors)[0];
 }
 
-export function useParentScrollAnchors(): ScrollAnchors {
-  return useRequiredContext(ScrollAnchorsContext, "ScrollAnchorsContext");
+/** The ref of a view that the enclosing form can scroll to by name. */
+export function useAnchorRef(name: string) {
+  const { addAnchor } = useRequiredContext(
+    ScrollAnchorsContext,
+    "ScrollAnchorsContext",
+  );
+  return (view: View | null) => (view ? addAnchor(name, view) : undefined);
 }

@@ -8,11 +8,14 @@ export function formatQuantity(quantity: number): string {
   return quantity === 0 ? "Finished" : formatCount(quantity, "bottle");
 }
 
-export function formatBottleTotal(bottles: Bottle[]): string {
-  return formatCount(
-    bottles.reduce((total, { quantity }) => total + quantity, 0),
-    "bottle",
+export function summarizeBottles(bottles: Bottle[]): string {
+  const totalQuantity = bottles.reduce(
+    (total, { quantity }) => total + quantity,
+    0,
   );
+  return bottles.length === 0
+    ? "No bottle matches"
+    : `${formatCount(totalQuantity, "bottle")} in stock`;
 }
 
 /** The bottles that contain every term of query in their name, producer, vintage, location or category. */

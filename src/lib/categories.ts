@@ -19,3 +19,25 @@ export const CATEGORY_ICONS: Record<EntryCategory, string> = {
   cocktail: "glass-cocktail",
   flight: "format-list-numbered",
 };
+
+type EntryCategories = {
+  category: EntryCategory;
+  flightCategory: DrinkCategory | null;
+};
+
+/** The category of an entry's drinks; null for a flight that does not name one. */
+export function getDrinkCategory({
+  category,
+  flightCategory,
+}: EntryCategories): DrinkCategory | null {
+  return category === "flight" ? flightCategory : category;
+}
+
+export function describeCategory({
+  category,
+  flightCategory,
+}: EntryCategories): string {
+  return flightCategory
+    ? `${CATEGORY_LABELS[flightCategory]} flight`
+    : CATEGORY_LABELS[category];
+}

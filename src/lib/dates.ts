@@ -19,22 +19,29 @@ export function formatCalendarDate(calendarDate: string): string {
   return format(parseISO(calendarDate), "MMM d, yyyy");
 }
 
-/** The dates that have a name relative to currentTime. */
-export function listRecentDates(currentTime: Date) {
-  const today = toCalendarDate(currentTime);
-  return [
-    { name: "Today", calendarDate: today },
-    { name: "Yesterday", calendarDate: addCalendarDays(today, -1) },
-  ];
+export const NAMED_DAYS = [
+  { name: "Today", dayOffset: 0 },
+  { name: "Yesterday", dayOffset: -1 },
+];
+
+export function findNamedDay(calendarDate: string | null, today: string) {
+  return NAMED_DAYS.find(
+    ({ dayOffset }) => addCalendarDays(today, dayOffset) === calendarDate,
+  );
 }
 
 export function formatRelativeDate(
   calendarDate: string,
-  currentTime: Date,
+  today: string,
 ): string {
   return (
-    listRecentDates(currentTime)
-      .find((date) => date.calendarDate === calendarDate)
-      ?.name.toLowerCase() ?? formatCalendarDate(calendarDate)
+    findNamedDay(calendarDate, today)?.name.toLowerCase() ??
+    formatCalendarDate(calendarDate)
   );
+}
+
+/** Omits the current year, and shortens any other. */
+export function formatShortDate(calendarDate: string, today: string): string {
+  const isCurrentYear = calendarDate.slice(0, 4) === today.slice(0, 4);
+  return format(parseISO(calendarDate), isCurrentYear ? "MMM d" : "MMM d, ’yy");
 }

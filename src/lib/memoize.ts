@@ -20,3 +20,12 @@ export function memoizeByObject<Argument extends object, Result>(
   const results = new WeakMap<Argument, Result>();
   return (argument) => getOrCreate(results, argument, computeResult);
 }
+
+/** For a schema, which is slow to build and depends on the time only through its year. */
+export function memoizeByYear<Result>(
+  computeResult: (time: Date) => Result,
+): (time: Date) => Result {
+  const results = new Map<number, Result>();
+  return (time) =>
+    getOrCreate(results, time.getFullYear(), () => computeResult(time));
+}

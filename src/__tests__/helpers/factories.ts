@@ -2,8 +2,8 @@ import * as fc from "fast-check";
 import { EMPTY_DRINK } from "@/lib/drink/drink-fields";
 import { getGlassName } from "@/lib/drink/tasting";
 import {
-  createEntryFormSchema,
   createEntryFormValues,
+  getEntryFormSchema,
 } from "@/lib/form/entry-form";
 import { createEmptyFlightItem } from "@/lib/form/flight-form";
 import { createBottleFormValues } from "@/lib/schemas/bottle";
@@ -39,7 +39,7 @@ export function createWordList(pendingText, words = []) {
 }
 
 const defaultContent =
-  createEntryFormSchema(START_TIME).parse(createEntryValues());
+  getEntryFormSchema(START_TIME).parse(createEntryValues());
 
 export function createEntry(overrides = {}) {
   const timestamp = START_TIME.toISOString();

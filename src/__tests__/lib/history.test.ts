@@ -14,6 +14,7 @@ import {
   suggestWords,
 } from "@/lib/history/value-suggestions";
 import { getVocabulary } from "@/lib/history/vocabulary";
+import { groupByFamily } from "@/lib/history/word-families";
 import { compareEntries } from "@/lib/ordering";
 import { generateEntries } from "../../../dev/generate-entries";
 import {
@@ -227,3 +228,16 @@ describe.each(["flavors", "tags"])("%s vocabulary", (field) => {
     },
   );
 });
+
+it.each(["flavors", "tags"])(
+  "puts every bundled word of %s in a family",
+  (field) => {
+    const words = getVocabulary(field, null);
+    const [ownFamily, ...families] = groupByFamily(field, [...words, "yuzu"]);
+
+    expect(ownFamily).toEqual({ name: "Your words", words: ["yuzu"] });
+    expect(families.flatMap((family) => family.words).sort()).toEqual(
+      [...words].sort(),
+    );
+  },
+);

@@ -1,8 +1,8 @@
 import * as fc from "fast-check";
 import { ENTRY_CATEGORIES } from "@/lib/categories";
 import {
-  createEntryFormSchema,
   createEntryFormValues,
+  getEntryFormSchema,
 } from "@/lib/form/entry-form";
 import { createBottleFormSchema } from "@/lib/schemas/bottle";
 import { commitPendingWords } from "@/lib/word-list";
@@ -17,7 +17,7 @@ import {
   textArbitrary,
 } from "../helpers/factories";
 
-const entrySchema = createEntryFormSchema(START_TIME);
+const entrySchema = getEntryFormSchema(START_TIME);
 const twentyWords = Array.from({ length: 20 }, (_, index) => `word ${index}`);
 
 describe("entry schema", () => {

@@ -1,7 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 import { EntryEditorScreen } from "@/components/entry/editor/EntryEditorScreen";
+import { JournalLoadingScreen } from "@/components/layout/JournalLoadingScreen";
 import { useServices } from "@/contexts/runtime-context";
+import { useIsEntryLoading } from "@/hooks/entry/use-is-entry-loading";
 import type { PrefillSource } from "@/store/entries/editor-session";
 
 export default function NewEntryRoute() {
@@ -11,6 +13,11 @@ export default function NewEntryRoute() {
   const { entryId = defaultEntryId, ...prefillSource } = useLocalSearchParams<
     PrefillSource & { entryId?: string }
   >();
+  const isLoading = useIsEntryLoading(
+    prefillSource.duplicatedEntryId ?? prefillSource.tastedEntryId,
+  );
+  if (isLoading) return <JournalLoadingScreen />;
+
   return (
     <EntryEditorScreen
       key={entryId}

@@ -17,22 +17,25 @@ import { BottleInputs } from "./BottleInputs";
 export function BottleEditorScreen({ bottle }: { bottle?: Bottle }) {
   const { createId } = useServices();
   const [bottleId] = useState(() => bottle?.id ?? createId());
-  const [initialValues] = useState(() => createBottleFormValues(bottle));
-  const { form, anchors, leaveGuard, isSaving, saveForm } = useEditorForm({
-    initialValues,
-    createSchema: createBottleFormSchema,
-    createSaveWrite: (values) => saveBottle(bottleId, values),
-  });
+  const [defaultValues] = useState(() => createBottleFormValues(bottle));
+  const { form, anchors, leaveGuard, isSaving, submitForm, saveAndLeave } =
+    useEditorForm({ defaultValues, createSchema: createBottleFormSchema });
 
   return (
     <EditorLayout
       title={bottle ? "Edit bottle" : "New bottle"}
       isSaving={isSaving}
-      onSave={() => saveForm(navigateBack)}
+      onSave={() =>
+        submitForm((values) =>
+          saveAndLeave(saveBottle(bottleId, values), navigateBack),
+        )
+      }
     >
       <FreeTierBanner reason="cellar" message="Saving a bottle needs Pro" />
       <FormScrollView anchors={anchors}>
-        <BottleInputs form={form} shouldFocusName={!bottle} />
+        <form.AppForm>
+          <BottleInputs shouldFocusName={!bottle} />
+        </form.AppForm>
       </FormScrollView>
       {leaveGuard.isBlocked && (
         <ConfirmationDialog

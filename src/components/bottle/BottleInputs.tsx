@@ -1,76 +1,51 @@
 import { CategoryChips } from "@/components/form/CategoryChips";
 import { DateInput } from "@/components/form/DateInput";
 import { FormTextField, NOTES_PROPS } from "@/components/form/FormTextField";
-import { ProducerYearFields } from "@/components/form/ProducerYearFields";
+import { IdentityFields } from "@/components/form/IdentityFields";
 import { QuantityInput } from "@/components/form/QuantityInput";
-import { ScrollAnchor } from "@/components/form/ScrollAnchor";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
-import {
-  useFieldError,
-  useFormSelector,
-  type ValidatedForm,
-} from "@/hooks/form/use-validated-form";
+import { useTypedAppFormContext } from "@/contexts/form-context";
 import { DRINK_CATEGORIES } from "@/lib/categories";
 import type { BottleFormValues } from "@/lib/schemas/bottle";
 
-type BottleInputsProps = {
-  form: ValidatedForm<BottleFormValues>;
-  shouldFocusName: boolean;
-};
+const FORM_TYPE = { defaultValues: {} as BottleFormValues };
 
-export function BottleInputs({ form, shouldFocusName }: BottleInputsProps) {
-  const values = useFormSelector(
-    form,
-    ({ category, quantity, acquiredOn }) => ({
-      category,
-      quantity,
-      acquiredOn,
-    }),
-  );
-  const quantityError = useFieldError(form, "quantity");
+export function BottleInputs({
+  shouldFocusName,
+}: {
+  shouldFocusName: boolean;
+}) {
+  const form = useTypedAppFormContext(FORM_TYPE);
+
   return (
     <>
       <SectionCard>
-        <CategoryChips
-          categories={DRINK_CATEGORIES}
-          value={values.category}
-          onChange={(category) => form.setFieldValue("category", category)}
-        />
-        <FormTextField
+        <form.AppField name="category">
+          {() => <CategoryChips categories={DRINK_CATEGORIES} />}
+        </form.AppField>
+        <IdentityFields
           form={form}
-          path="name"
-          label="Bottle name"
-          {...PROPER_NAME_PROPS}
-          autoFocus={shouldFocusName}
-        />
-        <ProducerYearFields
-          form={form}
-          producer={{ path: "producer" }}
-          year={{ path: "vintage", label: "Vintage" }}
+          fields={{ name: "name", producer: "producer", year: "vintage" }}
+          nameProps={{ label: "Bottle name", autoFocus: shouldFocusName }}
+          yearProps={{ label: "Vintage" }}
         />
       </SectionCard>
       <SectionCard>
-        <ScrollAnchor name="quantity">
-          <QuantityInput
-            value={values.quantity}
-            error={quantityError}
-            onChange={(quantity) => form.setFieldValue("quantity", quantity)}
-          />
-        </ScrollAnchor>
-        <FormTextField
-          form={form}
-          path="location"
-          label="Location"
-          placeholder="Rack, shelf or fridge"
-        />
-        <DateInput
-          label="Acquired on"
-          value={values.acquiredOn}
-          onChange={(date) => form.setFieldValue("acquiredOn", date)}
-          onClear={() => form.setFieldValue("acquiredOn", null)}
-        />
-        <FormTextField form={form} path="notes" {...NOTES_PROPS} />
+        <form.AppField name="quantity">{() => <QuantityInput />}</form.AppField>
+        <form.AppField name="location">
+          {() => (
+            <FormTextField
+              label="Location"
+              placeholder="Rack, shelf or fridge"
+            />
+          )}
+        </form.AppField>
+        <form.AppField name="acquiredOn">
+          {() => <DateInput label="Acquired on" isOptional />}
+        </form.AppField>
+        <form.AppField name="notes">
+          {() => <FormTextField {...NOTES_PROPS} />}
+        </form.AppField>
       </SectionCard>
     </>
   );

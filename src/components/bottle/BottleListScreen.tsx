@@ -2,17 +2,18 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { RecordList } from "@/components/layout/RecordList";
 import { ProListScreen } from "@/components/paywall/ProListScreen";
+import { ListSummary } from "@/components/ui/ListSummary";
+import { SearchInput } from "@/components/ui/SearchInput";
 import { useQuantityDecrement } from "@/hooks/bottle/use-quantity-decrement";
 import { useStableOrder } from "@/hooks/bottle/use-stable-order";
 import { useAppSelector } from "@/hooks/use-store";
-import { filterBottles } from "@/lib/bottles";
+import { filterBottles, summarizeBottles } from "@/lib/bottles";
 import type { Bottle } from "@/lib/types";
 import {
   selectBottles,
   selectLastAddedBottleId,
 } from "@/store/bottles/bottles-slice";
 import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
-import { BottleFilterBar } from "./BottleFilterBar";
 import { CellarBottleRow } from "./CellarBottleRow";
 
 const PREVIEW = {
@@ -62,11 +63,12 @@ export function BottleListScreen() {
       onAdd={() => router.navigate("/bottles/new")}
       isEmpty={storedBottles.length === 0}
     >
-      <BottleFilterBar
+      <SearchInput
+        label="Filter bottles"
         query={query}
-        matchingBottles={bottles}
         onChange={(text) => setFilter({ query: text, lastAddedId })}
       />
+      <ListSummary text={summarizeBottles(bottles)} />
       <RecordList
         data={bottles}
         scrollResetKey={query}

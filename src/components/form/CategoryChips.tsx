@@ -1,23 +1,31 @@
 import { StyleSheet, View } from "react-native";
 import { AppChip } from "@/components/ui/AppChip";
+import { useBoundField } from "@/hooks/form/use-bound-field";
 import {
   CATEGORY_ICONS,
   CATEGORY_LABELS,
   type EntryCategory,
 } from "@/lib/categories";
+import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
 
 type CategoryChipsProps<Category> = {
   categories: readonly Category[];
-  value: Category;
-  onChange: (category: Category) => void;
+  onChange?: (category: Category, previousCategory: Category) => void;
 };
 
+/** Bound to the enclosing AppField. */
 export function CategoryChips<Category extends EntryCategory>({
   categories,
-  value,
   onChange,
 }: CategoryChipsProps<Category>) {
+  const { value, setValue } = useBoundField<Category>();
+
+  function selectCategory(category: Category) {
+    setValue(category);
+    onChange?.(category, value);
+  }
+
   return (
     <View role="group" aria-label="Category" style={styles.row}>
       {categories.map((category) => (
@@ -27,8 +35,8 @@ export function CategoryChips<Category extends EntryCategory>({
           label={CATEGORY_LABELS[category]}
           icon={CATEGORY_ICONS[category]}
           isSelected={category === value}
-          onPress={() => onChange(category)}
-          style={styles.chip}
+          onPress={() => selectCategory(category)}
+          style={layout.grow}
         />
       ))}
     </View>
@@ -37,5 +45,4 @@ export function CategoryChips<Category extends EntryCategory>({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
-  chip: { flexGrow: 1 },
 });

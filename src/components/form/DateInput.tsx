@@ -1,99 +1,81 @@
-import { max } from "date-fns/max";
-import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { Calendar, en, registerTranslation } from "react-native-paper-dates";
-import { AppDialog } from "@/components/layout/AppDialog";
-import { DialogButtons } from "@/components/layout/DialogButtons";
-import { AppButton } from "@/components/ui/AppButton";
+import { View } from "react-native";
 import { AppChip } from "@/components/ui/AppChip";
 import { MutedText } from "@/components/ui/AppText";
-import { useServices } from "@/contexts/runtime-context";
+import { useBoundField } from "@/hooks/form/use-bound-field";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
 import {
+  addCalendarDays,
+  findNamedDay,
   formatCalendarDate,
-  listRecentDates,
+  NAMED_DAYS,
   toCalendarDate,
 } from "@/lib/dates";
-import { tapFilter } from "@/lib/tap-filter";
+import { selectToday } from "@/store/clock/clock-slice";
+import { readClock } from "@/store/clock/clock-thunks";
 import { layout } from "@/styles/layout";
-import { SPACING } from "@/styles/tokens";
+import { CalendarDialog } from "./CalendarDialog";
 
-registerTranslation("en", en);
-
-type DateInputProps = {
+/** Bound to the enclosing AppField. */
+export function DateInput({
+  label,
+  isOptional,
+}: {
   label: string;
-  value: string | null;
-  onChange: (calendarDate: string) => void;
-  /** Makes the date optional. */
-  onClear?: () => void;
-};
-
-export function DateInput({ label, value, onChange, onClear }: DateInputProps) {
-  const { getCurrentTime } = useServices();
+  isOptional?: boolean;
+}) {
+  const { value, setValue } = useBoundField<string | null>();
+  const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const currentTime = getCurrentTime();
-  const recentDates = listRecentDates(currentTime);
-  const isOtherDate =
-    value !== null &&
-    recentDates.every(({ calendarDate }) => calendarDate !== value);
-  const selectedDate = value === null ? currentTime : parseISO(value);
+  const selectedDay = findNamedDay(value, today);
+  const isOtherDate = value !== null && !selectedDay;
 
-  const closePicker = () => setIsPickerOpen(false);
+  // The day can have changed since the last render.
+  const readToday = () => toCalendarDate(dispatch(readClock()));
 
-  function pickDate({ date }: { date: Date | undefined }) {
-    if (!tapFilter.acceptTap()) return;
-    closePicker();
-    if (date) onChange(toCalendarDate(date));
+  function openPicker() {
+    readToday();
+    setIsPickerOpen(true);
   }
 
   return (
     <View role="group" aria-label={label}>
       <MutedText variant="bodySmall">{label}</MutedText>
       <View style={layout.chipRow}>
-        {recentDates.map(({ name, calendarDate }) => (
+        {NAMED_DAYS.map((day) => (
           <AppChip
-            key={name}
-            label={name}
-            isSelected={calendarDate === value}
-            onPress={() => onChange(calendarDate)}
+            key={day.name}
+            label={day.name}
+            isSelected={day === selectedDay}
+            onPress={() =>
+              setValue(addCalendarDays(readToday(), day.dayOffset))
+            }
           />
         ))}
         <AppChip
           icon="calendar-outline"
           label={isOtherDate ? formatCalendarDate(value) : "Pick a date"}
           isSelected={isOtherDate}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={openPicker}
         />
-        {onClear && value !== null && (
-          <AppChip icon="close" label="Clear date" onPress={onClear} />
+        {isOptional && value !== null && (
+          <AppChip
+            icon="close"
+            label="Clear date"
+            onPress={() => setValue(null)}
+          />
         )}
       </View>
       {isPickerOpen && (
-        <AppDialog title={label} isFullWidth onDismiss={closePicker}>
-          <View style={styles.calendar}>
-            <Calendar
-              locale="en"
-              mode="single"
-              date={selectedDate}
-              // A date stored in a time zone further east can be later than today.
-              validRange={{ endDate: max([currentTime, selectedDate]) }}
-              onChange={pickDate}
-            />
-          </View>
-          <DialogButtons>
-            <AppButton onPress={closePicker}>Close</AppButton>
-          </DialogButtons>
-        </AppDialog>
+        <CalendarDialog
+          title={label}
+          value={value ?? today}
+          today={today}
+          onChange={setValue}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  // The height of a month that spans six weeks.
-  calendar: {
-    height: 416,
-    marginHorizontal: -SPACING.xl,
-    marginVertical: -SPACING.md,
-  },
-});

@@ -1,15 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { AppButton } from "@/components/ui/AppButton";
 import { navigateBack } from "@/hooks/navigate-back";
+import { layout } from "@/styles/layout";
 
 type EditorLayoutProps = {
   title: string;
   isSaving: boolean;
   onSave: () => void;
-  secondaryButton?: ReactNode;
-  toolbar?: ReactNode;
+  secondaryAction?: { label: string; onPress: () => void };
   children: ReactNode;
 };
 
@@ -18,25 +17,31 @@ export function EditorLayout({
   title,
   isSaving,
   onSave,
-  secondaryButton,
-  toolbar,
+  secondaryAction,
   children,
 }: EditorLayoutProps) {
   return (
     <ScreenLayout
+      isForm
       title={title}
       actions={<AppButton onPress={navigateBack}>Cancel</AppButton>}
-      isForm
       footer={
         <>
-          {secondaryButton && (
-            <View style={styles.button}>{secondaryButton}</View>
+          {secondaryAction && (
+            <AppButton
+              mode="outlined"
+              disabled={isSaving}
+              onPress={secondaryAction.onPress}
+              style={layout.grow}
+            >
+              {secondaryAction.label}
+            </AppButton>
           )}
           <AppButton
             mode="contained"
             disabled={isSaving}
             onPress={onSave}
-            style={styles.button}
+            style={layout.grow}
           >
             Save
           </AppButton>
@@ -44,9 +49,6 @@ export function EditorLayout({
       }
     >
       {children}
-      {toolbar}
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -1,17 +1,6 @@
-import type { DeepKeysOfType } from "@tanstack/react-form";
-import type { StyleProp, ViewStyle } from "react-native";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
-import {
-  useFormField,
-  type ValidatedForm,
-} from "@/hooks/form/use-validated-form";
-import { ScrollAnchor } from "./ScrollAnchor";
-
-type FormTextFieldProps<Values> = TextFieldProps & {
-  form: ValidatedForm<Values>;
-  path: DeepKeysOfType<Values, string>;
-  containerStyle?: StyleProp<ViewStyle>;
-};
+import { useAnchorRef } from "@/contexts/scroll-anchors-context";
+import { useBoundField } from "@/hooks/form/use-bound-field";
 
 /** Four lines high, growing to ten. */
 export const NOTES_PROPS = {
@@ -20,14 +9,10 @@ export const NOTES_PROPS = {
   style: { minHeight: 108 },
 } as const satisfies TextFieldProps;
 
-export function FormTextField<Values>({
-  form,
-  path,
-  containerStyle,
-  onChangeText,
-  ...props
-}: FormTextFieldProps<Values>) {
-  const { value, error, setValue } = useFormField<Values, string>(form, path);
+/** A TextField bound to the enclosing AppField. */
+export function FormTextField({ onChangeText, ...props }: TextFieldProps) {
+  const { path, value, error, setValue } = useBoundField<string>();
+  const anchorRef = useAnchorRef(path);
 
   function handleChangeText(text: string) {
     setValue(text);
@@ -35,13 +20,12 @@ export function FormTextField<Values>({
   }
 
   return (
-    <ScrollAnchor name={path} style={containerStyle}>
-      <TextField
-        value={value}
-        error={error}
-        onChangeText={handleChangeText}
-        {...props}
-      />
-    </ScrollAnchor>
+    <TextField
+      containerRef={anchorRef}
+      value={value}
+      error={error}
+      onChangeText={handleChangeText}
+      {...props}
+    />
   );
 }

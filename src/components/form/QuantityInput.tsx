@@ -1,36 +1,29 @@
 import { View } from "react-native";
 import { AppChip } from "@/components/ui/AppChip";
 import { AppIconButton } from "@/components/ui/AppIconButton";
-import { TextField } from "@/components/ui/TextField";
+import { useBoundField } from "@/hooks/form/use-bound-field";
 import { stepQuantity } from "@/lib/schemas/bottle";
 import { layout } from "@/styles/layout";
+import { FormTextField } from "./FormTextField";
 
 const PRESET_QUANTITIES = ["1", "3", "6", "12"];
 
-type QuantityInputProps = {
-  value: string;
-  error: string | undefined;
-  onChange: (text: string) => void;
-};
-
-export function QuantityInput({ value, error, onChange }: QuantityInputProps) {
+/** Bound to the enclosing AppField. */
+export function QuantityInput() {
+  const { value, setValue } = useBoundField<string>();
   function changeQuantity(delta: 1 | -1) {
-    onChange(String(stepQuantity(Number.parseInt(value, 10) || 0, delta)));
+    setValue(String(stepQuantity(Number.parseInt(value, 10) || 0, delta)));
   }
 
   return (
     <View>
       <View style={layout.row}>
-        <View style={layout.fill}>
-          <TextField
-            label="Quantity"
-            inputMode="numeric"
-            selectTextOnFocus
-            value={value}
-            error={error}
-            onChangeText={onChange}
-          />
-        </View>
+        <FormTextField
+          label="Quantity"
+          inputMode="numeric"
+          selectTextOnFocus
+          containerStyle={layout.fill}
+        />
         <AppIconButton
           isRepeatable
           icon="minus"
@@ -50,7 +43,7 @@ export function QuantityInput({ value, error, onChange }: QuantityInputProps) {
             key={quantity}
             label={quantity}
             isSelected={quantity === value}
-            onPress={() => onChange(quantity)}
+            onPress={() => setValue(quantity)}
           />
         ))}
       </View>

@@ -7,24 +7,29 @@ const ICONS = {
   radio: { checked: "radiobox-marked", unchecked: "radiobox-blank" },
 };
 
-type Option = {
+export type ListOption = {
   id: string;
   title: string;
   description?: string;
   isChecked: boolean;
 };
 
-type OptionListProps = {
+export type OptionListProps<Item> = {
   role: keyof typeof ICONS;
-  options: Option[];
-  onSelect: (option: Option) => void;
+  options: Item[];
+  onSelect: (option: Item) => void;
 };
 
 /** The scrolling body of a picker dialog. */
-export function OptionList({ role, options, onSelect }: OptionListProps) {
+export function OptionList<Item extends ListOption>({
+  role,
+  options,
+  onSelect,
+}: OptionListProps<Item>) {
   return (
     <FlatList
       data={options}
+      keyboardShouldPersistTaps="handled"
       style={styles.list}
       renderItem={({ item }) => (
         <LabeledRow

@@ -1,7 +1,7 @@
-import { clsx } from "clsx";
+import { useEffect, useRef } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { AppIconButton } from "@/components/ui/AppIconButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText, MutedText } from "@/components/ui/AppText";
 import { useServices } from "@/contexts/runtime-context";
 import {
   describeScore,
@@ -9,67 +9,103 @@ import {
   stepScore,
   type Score,
 } from "@/lib/scores";
-import { SPACING } from "@/styles/tokens";
+import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
+import { ScoreScale } from "./ScoreScale";
 import { ScoreTrack } from "./ScoreTrack";
 
 const ADJUST_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 type ScoreSliderProps = {
   label: string;
-  /** Distinguishes the accessible names of several sliders with one label. */
-  subjectName?: string;
+  accessibleName: string;
   score: Score;
   onChange: (score: Score) => void;
+  noteName: string;
+  onToggleNote: () => void;
 };
 
 export function ScoreSlider({
   label,
-  subjectName,
+  accessibleName,
   score,
   onChange,
+  noteName,
+  onToggleNote,
 }: ScoreSliderProps) {
   const { playHaptic } = useServices();
-  const accessibleName = clsx(label, subjectName && `of ${subjectName}`);
+  // The handlers read the score from a ref, so that a change renders neither the scale nor the buttons.
+  const scoreRef = useRef(score);
+  useEffect(() => {
+    scoreRef.current = score;
+  }, [score]);
 
   function changeScore(nextScore: Score) {
     Keyboard.dismiss();
-    if (nextScore === score) return;
+    if (nextScore === scoreRef.current) return;
+    scoreRef.current = nextScore;
     playHaptic("score");
     onChange(nextScore);
+  }
+
+  function adjustScore(direction: 1 | -1) {
+    changeScore(stepScore(scoreRef.current, direction));
   }
 
   return (
     <View>
       <View style={styles.labelRow}>
-        <AppText aria-hidden variant="titleMedium" style={styles.label}>
+        <AppText
+          aria-hidden
+          variant="titleMedium"
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
           {label}
         </AppText>
-        {score !== null && (
-          <AppIconButton
-            icon="close"
-            label={`Clear ${accessibleName}`}
-            onPress={() => changeScore(null)}
-          />
-        )}
+        <AppIconButton
+          icon="note-edit-outline"
+          label={`Add ${noteName}`}
+          onPress={onToggleNote}
+        />
+        <View style={styles.clearArea}>
+          {score !== null && (
+            <AppIconButton
+              icon="backspace-outline"
+              label={`Clear ${accessibleName}`}
+              onPress={() => changeScore(null)}
+            />
+          )}
+        </View>
         <AppIconButton
           isRepeatable
           icon="minus-circle-outline"
           label={`Decrease ${accessibleName}`}
-          onPress={() => changeScore(stepScore(score, -1))}
+          onPress={() => adjustScore(-1)}
         />
-        <AppText
-          aria-hidden
-          variant="titleLarge"
-          maxFontSizeMultiplier={1.3}
-          style={styles.value}
-        >
-          {formatScore(score)}
-        </AppText>
+        {score === null ? (
+          <MutedText
+            aria-hidden
+            variant="labelSmall"
+            maxFontSizeMultiplier={1.2}
+            style={styles.unsetValue}
+          >
+            not scored
+          </MutedText>
+        ) : (
+          <AppText
+            aria-hidden
+            variant="titleLarge"
+            allowFontScaling={false}
+            style={styles.value}
+          >
+            {formatScore(score)}
+          </AppText>
+        )}
         <AppIconButton
           isRepeatable
           icon="plus-circle-outline"
           label={`Increase ${accessibleName}`}
-          onPress={() => changeScore(stepScore(score, 1))}
+          onPress={() => adjustScore(1)}
         />
       </View>
       <View
@@ -79,24 +115,25 @@ export function ScoreSlider({
         aria-valuetext={describeScore(score)}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          changeScore(
-            stepScore(score, nativeEvent.actionName === "increment" ? 1 : -1),
-          )
+          adjustScore(nativeEvent.actionName === "increment" ? 1 : -1)
         }
       >
-        <ScoreTrack score={score} onChange={changeScore} />
+        <ScoreTrack score={score} />
+        <ScoreScale onChange={changeScore} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  labelRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "flex-end",
+  labelRow: { flexDirection: "row", alignItems: "center" },
+  label: { minWidth: 56, paddingLeft: SPACING.sm },
+  clearArea: { flexGrow: 1, minWidth: MIN_TOUCH_SIZE },
+  value: { width: 46, textAlign: "center" },
+  unsetValue: {
+    width: 46,
+    textAlign: "center",
+    lineHeight: 12,
+    letterSpacing: 0,
   },
-  label: { flexGrow: 1, paddingLeft: SPACING.xs },
-  value: { minWidth: 48, textAlign: "center" },
 });

@@ -1,124 +1,60 @@
 import Slider from "@react-native-community/slider";
-import { useId, useState } from "react";
-import { Platform, Text, View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { Platform, View } from "react-native";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
+import { SCALE_HEIGHT, WHOLE_SCORES } from "@/lib/score-scale";
 import { MAX_SCORE, SCORE_STEP, type Score } from "@/lib/scores";
-import { tapFilter } from "@/lib/tap-filter";
-import { MIN_TOUCH_SIZE } from "@/styles/tokens";
 
-// The native slider has no unset state, so it moves over indices: 0 is unset and 1 is a score of 0.
-function toIndex(score: Score): number {
-  return score === null ? 0 : score / SCORE_STEP + 1;
-}
-
-function toScore(index: number): Score {
-  return index === 0 ? null : (index - 1) * SCORE_STEP;
-}
-
-const MAX_INDEX = toIndex(MAX_SCORE);
-const WHOLE_SCORES = Array.from({ length: MAX_SCORE + 1 }, (_, score) => score);
-const LABEL_WIDTH = 20;
-const SCALE_HEIGHT = 18;
-// The distance from the slider's edge to the center of its thumb at the first index.
-const TRACK_INSET = Platform.select({ web: 10, default: 16 });
-const TOUCH_SLOP = 8;
-const MAX_TAP_DURATION_MS = 2_000;
-
-type ScoreTrackProps = { score: Score; onChange: (score: Score) => void };
+const THUMB_SIZE = 20;
+// From the slider's edge to the center of its thumb at 0. Android pads its SeekBar.
+const THUMB_INSET = Platform.OS === "android" ? 16 : THUMB_SIZE / 2;
+const FIRST_MARK_OFFSET = `${50 / WHOLE_SCORES.length}%` as const;
 
 /**
- * The touch surface of a ScoreSlider, with a numbered scale to aim a single tap at.
- *
- * The native slider only draws. Its own touch area is less than 44 dp high whatever its
- * style, and it reports a value for a vertical scroll that starts on it.
+ * Draws the score behind a ScoreScale. The native slider takes no touches, because it reports a
+ * value for a scroll that starts on it. It has no unset state, and Android barely shows its track.
  */
-export function ScoreTrack({ score, onChange }: ScoreTrackProps) {
+export function ScoreTrack({ score }: { score: Score }) {
   const styles = useStyles();
   const { colors } = useThemeTokens();
-  const id = useId();
-  const [width, setWidth] = useState(0);
-
-  function handleTouch({ x }: { x: number }) {
-    const fraction = (x - TRACK_INSET) / (width - 2 * TRACK_INSET);
-    onChange(
-      toScore(Math.round(Math.min(1, Math.max(0, fraction)) * MAX_INDEX)),
-    );
-  }
-
-  const tapGesture = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(TOUCH_SLOP)
-    .maxDuration(MAX_TAP_DURATION_MS)
-    .onStart((event) => tapFilter.acceptTap(id) && handleTouch(event));
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-TOUCH_SLOP, TOUCH_SLOP])
-    .failOffsetY([-TOUCH_SLOP, TOUCH_SLOP])
-    .onStart(handleTouch)
-    .onUpdate(handleTouch);
 
   return (
-    <GestureDetector
-      gesture={Gesture.Race(dragGesture, tapGesture)}
-      touchAction="pan-y"
-    >
-      <View
-        aria-hidden
-        collapsable={false}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={styles.track}
-      >
-        <View style={styles.scale}>
-          {WHOLE_SCORES.map((wholeScore) => (
-            <Text
-              key={wholeScore}
-              allowFontScaling={false}
-              style={[
-                styles.scaleLabel,
-                { left: `${(toIndex(wholeScore) / MAX_INDEX) * 100}%` },
-              ]}
-            >
-              {wholeScore}
-            </Text>
-          ))}
-        </View>
+    <View aria-hidden style={styles.container}>
+      <View testID="unfilled-track" style={styles.unfilledTrack} />
+      {score !== null && (
         <Slider
           minimumValue={0}
-          maximumValue={MAX_INDEX}
-          step={1}
-          value={toIndex(score)}
+          maximumValue={MAX_SCORE}
+          step={SCORE_STEP}
+          value={score}
+          thumbSize={THUMB_SIZE}
           minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.outlineVariant}
-          thumbTintColor={score === null ? colors.outline : colors.primary}
+          maximumTrackTintColor="transparent"
+          thumbTintColor={colors.primary}
+          style={styles.slider}
         />
-      </View>
-    </GestureDetector>
+      )}
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  track: {
-    height: MIN_TOUCH_SIZE,
-    justifyContent: "center",
-    paddingBottom: SCALE_HEIGHT,
-    pointerEvents: "box-only",
-  },
-  scale: {
+  container: {
     position: "absolute",
-    left: TRACK_INSET,
-    right: TRACK_INSET,
+    top: 0,
     bottom: 0,
-    height: SCALE_HEIGHT,
+    left: FIRST_MARK_OFFSET,
+    right: FIRST_MARK_OFFSET,
+    justifyContent: "center",
+    pointerEvents: "none",
   },
-  scaleLabel: {
+  unfilledTrack: {
     position: "absolute",
-    width: LABEL_WIDTH,
-    marginLeft: -LABEL_WIDTH / 2,
-    textAlign: "center",
-    fontSize: 11,
-    lineHeight: 13,
-    userSelect: "none",
-    color: colors.onSurfaceVariant,
+    left: 0,
+    right: 0,
+    top: SCALE_HEIGHT / 2 - 1,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colors.outline,
   },
+  slider: { marginHorizontal: -THUMB_INSET },
 }));

@@ -1,66 +1,93 @@
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/styles/tokens";
 import { AppIcon } from "./AppIcon";
-import { AppPressable } from "./AppPressable";
-import { AppText } from "./AppText";
+import { AppPressable, type AppPressableProps } from "./AppPressable";
+import { MutedText } from "./AppText";
 
-type AppChipProps = {
+type AppChipProps = AppPressableProps & {
   label: string;
-  onPress: () => void;
   icon?: string;
+  trailingIcon?: string;
   /** Leave undefined for a chip that is an action rather than a choice. */
   isSelected?: boolean;
-  /** Makes the whole chip a "Remove <label>" button. */
-  isRemovable?: boolean;
   /** Puts the icon above the label, so that five chips fit on one row. */
   isStacked?: boolean;
-  accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 /** Paper's Chip has a 32 dp target and exposes no selected state on web; this one is 44 dp and does. */
 export function AppChip({
   label,
-  onPress,
   icon,
+  trailingIcon,
   isSelected,
-  isRemovable,
   isStacked,
-  accessibilityLabel,
   style,
+  ...props
 }: AppChipProps) {
   const styles = useStyles();
   const { colors } = useThemeTokens();
-  const isFilled = isSelected || isRemovable;
-  const color = isFilled ? colors.onPrimary : colors.onSurfaceVariant;
+  const color = isSelected ? colors.onPrimary : colors.onSurfaceVariant;
+
   return (
     <AppPressable
-      aria-label={isRemovable ? `Remove ${label}` : accessibilityLabel}
       aria-pressed={isSelected}
       accessibilityState={{ selected: isSelected }}
-      onPress={onPress}
       style={[styles.target, style]}
+      {...props}
     >
       <View
         style={[
-          styles.chip,
+          styles.shape,
+          styles.content,
           isStacked && styles.stacked,
-          isFilled && styles.filled,
+          isSelected && styles.filled,
         ]}
       >
         {icon !== undefined && (
           <AppIcon name={icon} size={isStacked ? 20 : 16} color={color} />
         )}
-        <AppText
+        <MutedText
           variant={isStacked ? "labelMedium" : "labelLarge"}
           numberOfLines={1}
-          style={[styles.label, { color }]}
+          ellipsizeMode="middle"
+          style={[styles.label, isSelected && styles.filledLabel]}
         >
           {label}
-        </AppText>
-        {isRemovable && <AppIcon name="close" size={16} color={color} />}
+        </MutedText>
+        {trailingIcon !== undefined && (
+          <AppIcon name={trailingIcon} size={16} color={color} />
+        )}
       </View>
+    </AppPressable>
+  );
+}
+
+type WordChipProps = { word: string; isIncluded: boolean; onPress: () => void };
+
+/** A flavor or tag. Its width is the same in both states, so toggling it moves no other chip. */
+export function WordChip({ word, isIncluded, onPress }: WordChipProps) {
+  const styles = useStyles();
+
+  return (
+    <AppPressable
+      aria-label={isIncluded ? `Remove ${word}` : undefined}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <MutedText
+        variant="labelLarge"
+        numberOfLines={1}
+        style={[
+          styles.shape,
+          styles.label,
+          styles.word,
+          isIncluded && styles.filled,
+          isIncluded && styles.filledLabel,
+        ]}
+      >
+        {word}
+      </MutedText>
     </AppPressable>
   );
 }
@@ -69,27 +96,31 @@ const useStyles = createStylesHook((colors) => ({
   target: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: 240,
+    maxWidth: 270,
     justifyContent: "center",
   },
-  chip: {
-    minHeight: 34,
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 6,
+  shape: {
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.badge,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surfaceVariant,
   },
+  content: {
+    minHeight: 34,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+  },
   stacked: {
     flexDirection: "column",
     gap: 2,
     paddingHorizontal: 2,
-    paddingVertical: 6,
+    paddingVertical: SPACING.xs,
   },
+  word: { overflow: "hidden", paddingVertical: 6, textAlign: "center" },
   filled: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { flexShrink: 1, letterSpacing: 0 },
+  label: { flexShrink: 1, letterSpacing: 0, userSelect: "none" },
+  filledLabel: { color: colors.onPrimary },
 }));

@@ -1,79 +1,69 @@
-import { router } from "expo-router";
 import { useState } from "react";
-import { useRuntime, useServices } from "@/contexts/runtime-context";
-import { useSnackbar } from "@/contexts/snackbar-context";
+import { useRuntime } from "@/contexts/runtime-context";
 import { useDraftAutosave } from "@/hooks/draft/use-draft-autosave";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useEditorForm } from "@/hooks/form/use-editor-form";
-import type { ValidatedForm } from "@/hooks/form/use-validated-form";
-import { useAppStore } from "@/hooks/use-store";
-import { formatEntryUsage } from "@/lib/entitlement";
-import {
-  createEntryFormSchema,
-  hasInactiveValues,
-  type EntryFormValues,
-} from "@/lib/form/entry-form";
-import {
-  selectCanAddEntry,
-  selectIsPro,
-} from "@/store/entitlement/entitlement-selectors";
+import { getEntryFormSchema, hasInactiveValues } from "@/lib/form/entry-form";
+import { readClock } from "@/store/clock/clock-thunks";
+import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import type { EditorSession } from "@/store/entries/editor-session";
-import { selectOwnEntryCount } from "@/store/entries/entry-selectors";
 import { saveEntry } from "@/store/entries/entry-thunks";
+import { useDateRollover } from "./use-date-rollover";
+import { useSaveNavigation, type SaveDestination } from "./use-save-navigation";
 
-export type EntryForm = ValidatedForm<EntryFormValues>;
+/** Something that a save would leave out, and that the user must confirm first. */
+export type SaveOmission = "single-scores" | "glasses" | "bottle-link";
 
-/** The screen that follows a successful save. */
-type SaveDestination = "detail" | "next-entry";
+type SaveRequest = {
+  destination: SaveDestination;
+  confirmedOmissions: SaveOmission[];
+};
 
-/** The entry editor's form and every way out of it. */
-export function useEntryEditor(session: EditorSession) {
-  const { entryId } = session;
-  const store = useAppStore();
-  const { createId } = useServices();
+/** The entry editor's form, and its Save, Finish later and Discard actions. */
+export function useEntryEditor(
+  session: EditorSession,
+  onInvalid: (path: string) => void,
+) {
+  const { entryId, storedEntry } = session;
+  const { store, draftWriter } = useRuntime();
   const requireAccess = useProGate();
-  const { showSnackbar } = useSnackbar();
-  const { draftWriter } = useRuntime();
-  const [unconfirmedDestination, setUnconfirmedDestination] =
-    useState<SaveDestination | null>(null);
-  const { form, anchors, leaveGuard, isSaving, validateForm, saveForm } =
+  const openDestination = useSaveNavigation(session);
+  const [defaultValues, setDefaultValues] = useState(session.initialValues);
+  const [blockedSave, setBlockedSave] = useState<
+    SaveRequest & { omission: SaveOmission }
+  >();
+  const { form, anchors, leaveGuard, isSaving, submitForm, saveAndLeave } =
     useEditorForm({
-      initialValues: session.initialValues,
+      defaultValues,
       isInitiallyUnsaved: session.isResumed,
-      createSchema: createEntryFormSchema,
-      createSaveWrite: (values) => saveEntry(entryId, values),
+      createSchema: getEntryFormSchema,
+      onInvalid,
     });
+  useDateRollover(form, session, setDefaultValues);
   useDraftAutosave(form, session, !leaveGuard.isLeaving);
 
-  function openDetail() {
-    // dismissTo matches by route name, so for a duplicate it would reuse the original's screen.
-    if (session.storedEntry) router.dismissTo(`/entries/${entryId}`);
-    else router.replace(`/entries/${entryId}`);
-  }
+  function submitSave(request: SaveRequest) {
+    store.dispatch(readClock());
+    submitForm((values) => {
+      const storedBottleId = storedEntry?.bottleId ?? null;
+      const bottleId = selectIsPro(store.getState())
+        ? values.bottleId
+        : storedBottleId;
+      const omissions: SaveOmission[] = [];
+      if (hasInactiveValues(values))
+        omissions.push(
+          values.category === "flight" ? "single-scores" : "glasses",
+        );
+      if (bottleId !== values.bottleId) omissions.push("bottle-link");
 
-  async function openNextEntry() {
-    const canAddEntry = await requireAccess("lastFreeEntry", selectCanAddEntry);
-    const state = store.getState();
-    showSnackbar(
-      selectIsPro(state)
-        ? "Saved"
-        : `Saved · ${formatEntryUsage(selectOwnEntryCount(state))}`,
-      { isForNextScreen: true },
-    );
-    if (!canAddEntry) return openDetail();
-    router.replace({
-      pathname: "/entries/new",
-      params: { entryId: createId(), previousEntryId: entryId },
+      const omission = omissions.find(
+        (candidate) => !request.confirmedOmissions.includes(candidate),
+      );
+      if (omission) return setBlockedSave({ ...request, omission });
+      return saveAndLeave(saveEntry(entryId, { ...values, bottleId }), () =>
+        openDestination(request.destination),
+      );
     });
-  }
-
-  function commitSave(destination: SaveDestination) {
-    return saveForm(destination === "detail" ? openDetail : openNextEntry);
-  }
-
-  async function requestSave(destination: SaveDestination) {
-    if (!hasInactiveValues(form.state.values)) return commitSave(destination);
-    if (await validateForm()) setUnconfirmedDestination(destination);
   }
 
   return {
@@ -81,11 +71,24 @@ export function useEntryEditor(session: EditorSession) {
     anchors,
     leaveGuard,
     isSaving,
-    requestSave,
-    commitSave,
-    /** Set while a save that would drop scores or flight items awaits confirmation. */
-    unconfirmedDestination,
-    cancelSave: () => setUnconfirmedDestination(null),
+    requestSave: (destination: SaveDestination) =>
+      submitSave({ destination, confirmedOmissions: [] }),
+    /** Set while a save awaits confirmation. */
+    omissionPrompt: blockedSave && {
+      omission: blockedSave.omission,
+      onConfirm: () =>
+        submitSave({
+          ...blockedSave,
+          confirmedOmissions: [
+            ...blockedSave.confirmedOmissions,
+            blockedSave.omission,
+          ],
+        }),
+      onUnlock: async () =>
+        (await requireAccess("bottleLink")) && submitSave(blockedSave),
+      onClose: () => setBlockedSave(undefined),
+    },
+    // Both leave even when the write fails: the draft writer keeps retrying it.
     leaveWithDraft: () =>
       draftWriter.flushDraft(entryId).then(leaveGuard.confirmLeave),
     leaveWithoutDraft: () =>

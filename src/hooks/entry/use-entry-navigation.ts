@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useServices } from "@/contexts/runtime-context";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
+import type { Tasting } from "@/lib/drink/tasting";
 import type { Entry } from "@/lib/types";
 import { selectCanAddEntry } from "@/store/entitlement/entitlement-selectors";
 import type { PrefillSource } from "@/store/entries/editor-session";
@@ -18,14 +19,25 @@ export function useEntryNavigation() {
     });
   }
 
-  async function openEntryEditor(entry: Entry) {
+  async function openEntryEditor(
+    entry: Entry,
+    params: { mode?: "naming" } = {},
+  ) {
     if (
       entry.isExample &&
       !(await requireAccess("entryLimit", selectCanAddEntry))
     )
       return;
-    router.navigate(`/entries/${entry.id}/edit`);
+    router.navigate({
+      pathname: "/entries/[id]/edit",
+      params: { id: entry.id, ...params },
+    });
   }
 
-  return { openNewEntry, openEntryEditor };
+  return {
+    openNewEntry,
+    openEntryEditor,
+    openTasteAgain: ({ id, entry }: Tasting) =>
+      openNewEntry({ tastingId: id, tastedEntryId: entry.id }),
+  };
 }

@@ -1,69 +1,78 @@
-import type { StandardSchemaV1 } from "@tanstack/react-form";
-import isEqual from "fast-deep-equal";
-import { useState } from "react";
+import {
+  revalidateLogic,
+  useSelector,
+  type StandardSchemaV1,
+} from "@tanstack/react-form";
+import { useEffect, useState } from "react";
+import { useAppForm } from "@/contexts/form-context";
 import { useServices } from "@/contexts/runtime-context";
 import { useScrollAnchors } from "@/contexts/scroll-anchors-context";
-import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { useWrite } from "@/hooks/use-write";
 import type { WriteThunk } from "@/store/write-path";
+import { getIssuesByPath } from "./use-bound-field";
 import { useLeaveGuard } from "./use-leave-guard";
-import {
-  findFirstInvalidPath,
-  useFormSelector,
-  useValidatedForm,
-} from "./use-validated-form";
 
 type EditorFormOptions<Values> = {
-  initialValues: Values;
-  /** True when initialValues are themselves unsaved, as in a resumed draft. */
+  defaultValues: Values;
+  /** True when defaultValues are themselves unsaved, as in a resumed draft. */
   isInitiallyUnsaved?: boolean;
   createSchema: (currentTime: Date) => StandardSchemaV1<Values, unknown>;
-  createSaveWrite: (values: Values) => WriteThunk;
+  /** Mounts the first invalid field, before the form scrolls to it. */
+  onInvalid?: (path: string) => void;
 };
 
-/** What the entry and bottle editors share: validation, saving once, and the leave guard. */
+/** What the entry and bottle editors share: validation from the first submission on, saving once, and the leave guard. */
 export function useEditorForm<Values>({
-  initialValues,
+  defaultValues,
   isInitiallyUnsaved = false,
   createSchema,
-  createSaveWrite,
+  onInvalid,
 }: EditorFormOptions<Values>) {
   const { getCurrentTime, playHaptic } = useServices();
-  const [schema] = useState(() => createSchema(getCurrentTime()));
-  const form = useValidatedForm(initialValues, schema);
   const anchors = useScrollAnchors();
-  const isChanged = useFormSelector(
-    form,
-    (values) => !isEqual(values, initialValues),
-  );
-  const leaveGuard = useLeaveGuard(isInitiallyUnsaved || isChanged);
   const runWrite = useWrite();
-  const { isRunning, runTask } = useExclusiveTask();
+  const [invalidField, setInvalidField] = useState<{ path: string }>();
 
-  /** Shows every error and scrolls to the first. Resolves with whether the form is valid. */
-  async function validateForm() {
-    const invalidPath = await findFirstInvalidPath(form);
-    if (invalidPath !== undefined) anchors.scrollToAnchor(invalidPath);
-    return invalidPath === undefined;
-  }
+  const form = useAppForm({
+    defaultValues,
+    canSubmitWhenInvalid: true,
+    validationLogic: revalidateLogic(),
+    validators: {
+      onDynamic: ({ formApi }): unknown =>
+        formApi.parseValuesWithSchema(createSchema(getCurrentTime())),
+    },
+    onSubmitMeta: {} as { onValid?: (values: Values) => unknown },
+    onSubmit: ({ value, meta }) => meta.onValid?.(value),
+    onSubmitInvalid({ formApi }) {
+      const [path = ""] = Object.keys(getIssuesByPath(formApi.state));
+      onInvalid?.(path);
+      setInvalidField({ path });
+    },
+  });
+  const isChanged = useSelector(
+    form.store,
+    ({ isDefaultValue }) => !isDefaultValue,
+  );
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
+  const leaveGuard = useLeaveGuard(isInitiallyUnsaved || isChanged);
 
-  function saveForm(navigateAfterSave: () => void) {
-    return runTask(async () => {
-      const isSaved =
-        (await validateForm()) &&
-        (await runWrite(createSaveWrite(form.state.values)));
-      if (!isSaved) return;
-      playHaptic("save");
-      leaveGuard.leaveScreen(navigateAfterSave);
-    });
-  }
+  useEffect(() => {
+    if (invalidField) anchors.scrollToAnchor(invalidField.path);
+  }, [anchors, invalidField]);
 
   return {
     form,
     anchors,
     leaveGuard,
-    isSaving: isRunning || leaveGuard.isLeaving,
-    validateForm,
-    saveForm,
+    isSaving: isSubmitting || leaveGuard.isLeaving,
+    /** Shows every error, or calls onValid. A call during another submission is ignored. */
+    submitForm(onValid: (values: Values) => unknown) {
+      if (!form.state.isSubmitting) void form.handleSubmit({ onValid });
+    },
+    async saveAndLeave(saveWrite: WriteThunk, navigateAfterSave: () => void) {
+      if (!(await runWrite(saveWrite))) return;
+      playHaptic("save");
+      leaveGuard.leaveScreen(navigateAfterSave);
+    },
   };
 }

@@ -5,31 +5,35 @@ import {
 } from "expo-router/react-navigation";
 import { useEffect, useState } from "react";
 
-/** Holds back Cancel, the back gesture and system back while hasUnsavedChanges is true. */
+/** Blocks Cancel, the back gesture and system back while hasUnsavedChanges is true. */
 export function useLeaveGuard(hasUnsavedChanges: boolean) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
     null,
   );
-  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
+  const [allowedNavigation, setAllowedNavigation] = useState<{
+    navigate: () => void;
+  } | null>(null);
+  const isLeaving = allowedNavigation !== null;
 
-  usePreventRemove(hasUnsavedChanges && !exit, ({ data }) =>
+  usePreventRemove(hasUnsavedChanges && !isLeaving, ({ data }) =>
     setBlockedAction(data.action),
   );
 
   // Navigation waits for the render that turns the guard off.
   useEffect(() => {
-    exit?.navigate();
-  }, [exit]);
+    allowedNavigation?.navigate();
+  }, [allowedNavigation]);
+
+  const leaveScreen = (navigate: () => void) =>
+    setAllowedNavigation({ navigate });
 
   return {
-    isBlocked: blockedAction !== null && !exit,
-    isLeaving: exit !== null,
+    isBlocked: blockedAction !== null && !isLeaving,
+    isLeaving,
     cancelLeave: () => setBlockedAction(null),
     confirmLeave: () =>
-      setExit({
-        navigate: () => blockedAction && navigation.dispatch(blockedAction),
-      }),
-    leaveScreen: (navigate: () => void) => setExit({ navigate }),
+      leaveScreen(() => blockedAction && navigation.dispatch(blockedAction)),
+    leaveScreen,
   };
 }

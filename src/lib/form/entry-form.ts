@@ -2,6 +2,7 @@ import { pick } from "es-toolkit/object";
 import { z } from "zod";
 import type { DrinkCategory, EntryCategory } from "@/lib/categories";
 import { DRINK_FIELDS } from "@/lib/drink/drink-fields";
+import { memoizeByYear } from "@/lib/memoize";
 import {
   createEntryContentSchema,
   type EntryContent,
@@ -106,9 +107,9 @@ function parseEntryValues(values: EntryFormValues): EntryContent {
 }
 
 /** Validates the editor's values and outputs the entry content to store. */
-export function createEntryFormSchema(currentTime: Date) {
-  return z
+export const getEntryFormSchema = memoizeByYear((currentTime) =>
+  z
     .custom<EntryFormValues>()
     .transform((values) => parseEntryValues(dropInactiveValues(values)))
-    .pipe(createEntryContentSchema(currentTime));
-}
+    .pipe(createEntryContentSchema(currentTime)),
+);

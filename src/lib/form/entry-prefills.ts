@@ -1,5 +1,11 @@
+import { millisecondsInHour } from "date-fns/constants";
+import { maxBy, takeWhile } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { getBottleIdentity } from "@/lib/bottles";
+import type { EntryCategory } from "@/lib/categories";
+import { toCalendarDate } from "@/lib/dates";
+import { IDENTITY_FIELDS } from "@/lib/drink/drink-fields";
+import type { Tasting } from "@/lib/drink/tasting";
 import type { Bottle, Entry } from "@/lib/types";
 import type { EntryPrefill } from "./entry-form";
 
@@ -30,4 +36,39 @@ export function createBottlePrefill(
     bottleId: bottle.id,
     tastedOn: today,
   };
+}
+
+export function createTasteAgainPrefill(
+  tasting: Tasting,
+  today: string,
+  lastCategory: EntryCategory,
+): EntryPrefill {
+  const defaultCategory = lastCategory === "flight" ? "wine" : lastCategory;
+  return {
+    ...pick(tasting, IDENTITY_FIELDS),
+    category: tasting.category ?? defaultCategory,
+    tastedOn: today,
+  };
+}
+
+const OCCASION_DURATION_MS = 6 * millisecondsInHour;
+
+/** The latest own tasting of the past six hours that has an occasion or location. entries is in journal order. */
+export function findOngoingEntry(
+  entries: readonly Entry[],
+  currentTime: Date,
+): Entry | undefined {
+  const startTime = new Date(currentTime.getTime() - OCCASION_DURATION_MS);
+  const startDate = toCalendarDate(startTime);
+  const startTimestamp = startTime.toISOString();
+  const candidates = takeWhile(
+    entries,
+    ({ tastedOn }) => tastedOn >= startDate,
+  ).filter(
+    ({ isExample, createdAt, occasion, location }) =>
+      !isExample &&
+      createdAt >= startTimestamp &&
+      (occasion ?? location) !== null,
+  );
+  return maxBy(candidates, ({ createdAt }) => Date.parse(createdAt));
 }

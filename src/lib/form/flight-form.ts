@@ -1,3 +1,4 @@
+import { pick, pickBy } from "es-toolkit/object";
 import { DRINK_FIELDS } from "@/lib/drink/drink-fields";
 import { getGlassName } from "@/lib/drink/tasting";
 import { MAX_FLIGHT_ITEM_COUNT } from "@/lib/schemas/entry";
@@ -87,4 +88,24 @@ export function createFlightItemValues(
     name: item.name === getGlassName(item.position) ? "" : item.name,
     note: item.note,
   }));
+}
+
+/** Until one glass is in use, every placeholder counts. */
+export function countUsedItems(items: FlightItemValues[]): number {
+  return dropUnusedPlaceholders(items).length || items.length;
+}
+
+/** Gives the flight's producer and year to every glass in use. A blank one changes nothing. */
+export function applyToGlasses(
+  items: FlightItemValues[],
+  flight: Pick<DrinkValues, "producer" | "year">,
+): FlightItemValues[] {
+  const sharedValues = pickBy(
+    pick(flight, ["producer", "year"]),
+    (text) => text.trim() !== "",
+  );
+  const usedCount = countUsedItems(items);
+  return items.map((item, index) =>
+    index < usedCount ? { ...item, ...sharedValues } : item,
+  );
 }

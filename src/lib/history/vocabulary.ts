@@ -41,12 +41,16 @@ const LEADING_TAGS = "favorite, have again, good value, not for me";
 const TRAILING_TAGS =
   "everyday, special occasion, gift, blind, first try, travel, summer, winter, rare, revisit";
 
+export function splitWordList(list: string): string[] {
+  return list.split(/,\s+/);
+}
+
 function listWords(field: WordField, category: DrinkCategory): string[] {
   const lists =
     field === "tags"
       ? [LEADING_TAGS, WORDS.tags[category], TRAILING_TAGS]
       : [WORDS.flavors[category]];
-  return lists.flatMap((list) => list.split(/,\s+/));
+  return lists.flatMap(splitWordList);
 }
 
 /** The bundled words for a category; an unknown category interleaves all four. */

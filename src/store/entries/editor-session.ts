@@ -1,4 +1,5 @@
 import { toCalendarDate } from "@/lib/dates";
+import { listTastings } from "@/lib/drink/tasting";
 import {
   createEntryFormValues,
   type EntryFormValues,
@@ -8,6 +9,8 @@ import {
   createBottlePrefill,
   createDuplicatePrefill,
   createNextEntryPrefill,
+  createTasteAgainPrefill,
+  findOngoingEntry,
 } from "@/lib/form/entry-prefills";
 import type { Entry } from "@/lib/types";
 import { selectBottleById } from "@/store/bottles/bottles-slice";
@@ -16,11 +19,14 @@ import type { RootState } from "@/store/root-reducer";
 import type { AppThunk } from "@/store/thunk-context";
 import { selectEntryById } from "./entries-slice";
 
-/** The record that prefills a new entry; at most one id is set. */
+/** The record that prefills a new entry; at most one record is named. */
 export type PrefillSource = {
   duplicatedEntryId?: string;
   previousEntryId?: string;
   bottleId?: string;
+  /** For Taste again: a tasting, and the entry that contains it. */
+  tastingId?: string;
+  tastedEntryId?: string;
 };
 
 export type EditorSession = {
@@ -28,6 +34,12 @@ export type EditorSession = {
   storedEntry: Entry | undefined;
   initialValues: EntryFormValues;
   isResumed: boolean;
+  /** True for a new entry that is dated today and has no draft. */
+  followsCurrentDate: boolean;
+  /** The recent tasting whose occasion and location a new entry is offered. */
+  ongoingEntry: Entry | undefined;
+  /** "<drink id>.<field>" for each year and ABV that the user types in this editor. */
+  typedFieldKeys: Set<string>;
 };
 
 function createPrefill(
@@ -39,6 +51,13 @@ function createPrefill(
   const duplicatedEntry = selectEntryById(state, source.duplicatedEntryId);
   if (duplicatedEntry)
     return createDuplicatePrefill(duplicatedEntry, today, createId);
+  const tastedEntry = selectEntryById(state, source.tastedEntryId);
+  const tasting =
+    tastedEntry &&
+    listTastings(tastedEntry).find(({ id }) => id === source.tastingId);
+  if (tasting)
+    return createTasteAgainPrefill(tasting, today, state.settings.lastCategory);
+
   const previousEntry = selectEntryById(state, source.previousEntryId);
   if (previousEntry) return createNextEntryPrefill(previousEntry);
   const bottle = selectBottleById(state, source.bottleId);
@@ -68,6 +87,11 @@ export function createEditorSession(
       storedEntry,
       initialValues: { ...values, bottleId },
       isResumed: draft !== undefined,
+      followsCurrentDate: !storedEntry && !draft && values.tastedOn === today,
+      ongoingEntry: storedEntry
+        ? undefined
+        : findOngoingEntry(state.entries, getCurrentTime()),
+      typedFieldKeys: new Set(),
     };
   };
 }

@@ -9,7 +9,7 @@ import {
 } from "@/db/entry-repository";
 import { FREE_ENTRY_LIMIT } from "@/lib/entitlement";
 import {
-  createEntryFormSchema,
+  getEntryFormSchema,
   type EntryFormValues,
 } from "@/lib/form/entry-form";
 import { buildEntry } from "@/lib/schemas/entry";
@@ -45,7 +45,7 @@ export function saveEntry(
 ): WriteThunk {
   return createWrite(async (context) => {
     const { transaction, state, currentTime } = context;
-    const content = parseInput(createEntryFormSchema(currentTime), values);
+    const content = parseInput(getEntryFormSchema(currentTime), values);
     const storedEntry = selectEntryById(state, entryId);
     const entry: Entry = {
       ...buildEntry(entryId, content, currentTime.toISOString()),

@@ -4,11 +4,15 @@ import { JournalLoadingScreen } from "@/components/layout/JournalLoadingScreen";
 import { useIsEntryLoading } from "@/hooks/entry/use-is-entry-loading";
 
 export default function EditEntryRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, mode } = useLocalSearchParams<{ id: string; mode?: "naming" }>();
   const isLoading = useIsEntryLoading(id);
   return isLoading ? (
     <JournalLoadingScreen />
   ) : (
-    <EntryEditorScreen key={id} entryId={id} />
+    <EntryEditorScreen
+      key={id}
+      entryId={id}
+      startsInNamingForm={mode === "naming"}
+    />
   );
 }

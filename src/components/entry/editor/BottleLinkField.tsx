@@ -1,41 +1,49 @@
 import { useState } from "react";
 import { BottleLinkRow } from "@/components/bottle/BottleLinkRow";
-import { AppDialog } from "@/components/layout/AppDialog";
-import { DialogButtons } from "@/components/layout/DialogButtons";
-import { OptionList } from "@/components/layout/OptionList";
-import { AppButton } from "@/components/ui/AppButton";
+import { BottlePickerDialog } from "@/components/bottle/BottlePickerDialog";
 import { AppIconButton } from "@/components/ui/AppIconButton";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
+import { useEditorSession } from "@/contexts/editor-session-context";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
-import type { EntryForm } from "@/hooks/entry/use-entry-editor";
-import { useFormSelector } from "@/hooks/form/use-validated-form";
+import { useDrinkPick } from "@/hooks/entry/use-drink-pick";
+import { useEntryForm, useEntryValues } from "@/hooks/entry/use-entry-form";
 import { useAppSelector } from "@/hooks/use-store";
-import { joinParts } from "@/lib/text";
+import { hasAnyValue } from "@/lib/form/drink-form";
+import { createBottleSuggestion } from "@/lib/history/drink-suggestions";
+import type { Bottle } from "@/lib/types";
 import { selectBottles } from "@/store/bottles/bottles-slice";
 
-type BottleLinkFieldProps = { form: EntryForm; storedBottleId: string | null };
-
-export function BottleLinkField({
-  form,
-  storedBottleId,
-}: BottleLinkFieldProps) {
+export function BottleLinkField() {
+  const form = useEntryForm();
+  const { storedEntry } = useEditorSession();
   const requireAccess = useProGate();
+  const { pickDrink } = useDrinkPick(null);
   const bottles = useAppSelector(selectBottles);
-  const bottleId = useFormSelector(form, (values) => values.bottleId);
+  const bottleId = useEntryValues((values) => values.bottleId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const linkedBottle = bottles.find(({ id }) => id === bottleId);
   if (bottles.length === 0) return null;
+  const storedBottleId = storedEntry?.bottleId ?? null;
+  const linkedBottle = bottles.find(({ id }) => id === bottleId);
 
   async function openPicker() {
     setIsPickerOpen(await requireAccess("bottleLink"));
   }
 
   async function changeLink(nextBottleId: string | null) {
-    setIsPickerOpen(false);
-    // Returning to the stored link needs no Pro, so a draft begun before a lapse can be saved.
+    // Returning to the stored link needs no Pro.
     if (nextBottleId === storedBottleId || (await requireAccess("bottleLink")))
       form.setFieldValue("bottleId", nextBottleId);
+  }
+
+  function linkBottle(bottle: Bottle) {
+    const { values } = form.state;
+    const isBlank =
+      values.category !== "flight" &&
+      !hasAnyValue(values, ["name", "producer"]);
+    if (isBlank) pickDrink(createBottleSuggestion(bottle));
+    form.setFieldValue("bottleId", bottle.id);
+    setIsPickerOpen(false);
   }
 
   return (
@@ -67,24 +75,12 @@ export function BottleLinkField({
         />
       )}
       {isPickerOpen && (
-        <AppDialog
-          title="Link a bottle"
-          onDismiss={() => setIsPickerOpen(false)}
-        >
-          <OptionList
-            role="radio"
-            options={bottles.map(({ id, name, producer, vintage }) => ({
-              id,
-              title: name,
-              description: joinParts([producer, vintage]),
-              isChecked: id === bottleId,
-            }))}
-            onSelect={({ id }) => changeLink(id)}
-          />
-          <DialogButtons>
-            <AppButton onPress={() => setIsPickerOpen(false)}>Close</AppButton>
-          </DialogButtons>
-        </AppDialog>
+        <BottlePickerDialog
+          bottles={bottles}
+          selectedId={bottleId}
+          onSelect={linkBottle}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </SectionCard>
   );

@@ -1,100 +1,116 @@
-import { useRef, useState } from "react";
-import { Keyboard, type TextInput } from "react-native";
-import { CategoryChips } from "@/components/form/CategoryChips";
+import { createFieldMap } from "@tanstack/react-form";
+import { useState, type RefObject } from "react";
+import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
 import { FormTextField } from "@/components/form/FormTextField";
-import { ProducerYearFields } from "@/components/form/ProducerYearFields";
-import { SectionCard } from "@/components/ui/SectionCard";
-import { PROPER_NAME_PROPS } from "@/components/ui/TextField";
-import type { EntryForm } from "@/hooks/entry/use-entry-editor";
-import { useFormSelector } from "@/hooks/form/use-validated-form";
-import { ENTRY_CATEGORIES, type EntryCategory } from "@/lib/categories";
+import { IdentityFields } from "@/components/form/IdentityFields";
+import { AppText } from "@/components/ui/AppText";
+import { useDrinkPick } from "@/hooks/entry/use-drink-pick";
+import { useEntryForm } from "@/hooks/entry/use-entry-form";
+import { EMPTY_DRINK_VALUES } from "@/lib/form/drink-form";
 import type { DrinkSuggestion } from "@/lib/history/drink-suggestions";
+import { layout } from "@/styles/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "@/styles/tokens";
 import { DrinkSuggestions } from "./DrinkSuggestions";
-import { ValueSuggestions } from "./ValueSuggestions";
+import { FormScoreBadge } from "./FormScoreBadge";
+import { ScoreFields } from "./ScoreFields";
+
+const ENTRY_FIELD_PATHS = createFieldMap(EMPTY_DRINK_VALUES);
+
+/** A glass by its index in flightItems and its automatic name. */
+export type GlassReference = { index: number; name: string };
 
 type DrinkFieldsProps = {
-  form: EntryForm;
+  /** Omit it for the entry's own drink. */
+  glass?: GlassReference;
+  nameInputRef: RefObject<TextInput | null>;
   shouldFocusName: boolean;
-  onPickDrink: (drink: DrinkSuggestion) => void;
 };
 
+/** Every field of one drink, for a single entry and a glass alike. */
 export function DrinkFields({
-  form,
+  glass,
+  nameInputRef,
   shouldFocusName,
-  onPickDrink,
 }: DrinkFieldsProps) {
-  const nameInputRef = useRef<TextInput>(null);
-  const producerInputRef = useRef<TextInput>(null);
-  const category = useFormSelector(form, (values) => values.category);
-  // Not cleared on blur: touching a slider blurs the field, and the slider must not move under the finger.
-  const [suggestedField, setSuggestedField] = useState<
-    "name" | "producer" | null
-  >(null);
+  const glassIndex = glass ? glass.index : null;
+  const form = useEntryForm();
+  const { pickDrink, recordTyping } = useDrinkPick(glassIndex);
+  const [typedField, setTypedField] = useState<"name" | "producer" | null>(
+    null,
+  );
+  const fields = glass
+    ? (`flightItems[${glass.index}]` as const)
+    : ENTRY_FIELD_PATHS;
+  const pathPrefix = glass ? (`flightItems[${glass.index}].` as const) : "";
+  const nameSuffix = glass ? ` of ${glass.name}` : "";
 
-  function changeCategory(nextCategory: EntryCategory) {
-    form.setFieldValue("category", nextCategory);
-    if (form.state.values.name === "") nameInputRef.current?.focus();
-  }
-
-  function pickDrink(drink: DrinkSuggestion) {
-    form.setFieldValue("name", drink.name);
-    form.setFieldValue("category", drink.category ?? "wine");
-    form.setFieldValue("producer", (text) =>
-      text.trim() ? text : (drink.producer ?? ""),
-    );
-    form.setFieldValue("year", (text) =>
-      text.trim() ? text : String(drink.year ?? ""),
-    );
-    setSuggestedField(null);
-    onPickDrink(drink);
+  function handlePickDrink(suggestion: DrinkSuggestion) {
+    pickDrink(suggestion);
+    setTypedField(null);
     Keyboard.dismiss();
   }
 
+  function handlePickProducer(producer: string) {
+    form.setFieldValue(`${pathPrefix}producer`, producer);
+    setTypedField(null);
+  }
+
   return (
-    <SectionCard>
-      <CategoryChips
-        categories={ENTRY_CATEGORIES}
-        value={category}
-        onChange={changeCategory}
-      />
-      <FormTextField
+    <>
+      <IdentityFields
         form={form}
-        path="name"
-        label="Drink name"
-        placeholder={
-          category === "flight" ? "A title for the flight" : undefined
-        }
-        {...PROPER_NAME_PROPS}
-        inputRef={nameInputRef}
-        autoFocus={shouldFocusName}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onChangeText={() => setSuggestedField("name")}
-        onSubmitEditing={() => producerInputRef.current?.focus()}
-      />
-      {suggestedField === "name" && category !== "flight" && (
-        <DrinkSuggestions form={form} onPick={pickDrink} />
-      )}
-      <ProducerYearFields
-        form={form}
-        producer={{
-          path: "producer",
-          inputRef: producerInputRef,
-          onChangeText: () => setSuggestedField("producer"),
+        fields={fields}
+        nameProps={{
+          label: glass ? `Name${nameSuffix}` : "Drink name",
+          inputRef: nameInputRef,
+          autoFocus: shouldFocusName,
+          onChangeText: () => setTypedField("name"),
         }}
-        year={{
-          path: "year",
-          label: "Year",
-          onChangeText: () => setSuggestedField(null),
+        producerProps={{
+          accessibilityLabel: `Producer${nameSuffix}`,
+          onChangeText: () => setTypedField("producer"),
+        }}
+        yearProps={{
+          accessibilityLabel: `Year${nameSuffix}`,
+          onChangeText: (text) => recordTyping("year", text),
         }}
       />
-      {suggestedField === "producer" && (
-        <ValueSuggestions
-          form={form}
-          field="producer"
-          onPick={() => setSuggestedField(null)}
+      <View style={styles.suggestions}>
+        <DrinkSuggestions
+          glassIndex={glassIndex}
+          typedField={typedField}
+          onPickDrink={handlePickDrink}
+          onPickProducer={handlePickProducer}
         />
-      )}
-    </SectionCard>
+      </View>
+      <View style={styles.scores}>
+        <ScoreFields form={form} fields={fields} nameSuffix={nameSuffix} />
+      </View>
+      <View style={layout.row}>
+        <form.AppField name={`${pathPrefix}abv`}>
+          {() => (
+            <FormTextField
+              label="ABV %"
+              accessibilityLabel={`ABV${nameSuffix}`}
+              inputMode="decimal"
+              onChangeText={(text) => recordTyping("abv", text)}
+              containerStyle={layout.fill}
+              style={styles.abv}
+            />
+          )}
+        </form.AppField>
+        <AppText aria-hidden variant="titleLarge" maxFontSizeMultiplier={1.3}>
+          {glass?.name ?? "Overall"}
+        </AppText>
+        <FormScoreBadge glass={glass} diameter={46} />
+      </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Reserved with or without suggestions, so that they never move a score.
+  suggestions: { height: MIN_TOUCH_SIZE, justifyContent: "center" },
+  scores: { marginHorizontal: -SPACING.sm, marginTop: -SPACING.sm },
+  abv: { width: 96 },
+});

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
+import { EditorSessionContext } from "@/contexts/editor-session-context";
 import { useAppDispatch } from "@/hooks/use-store";
 import {
   createEditorSession,
@@ -11,12 +12,13 @@ type EntryEditorScreenProps = {
   entryId: string;
   /** Without it, entryId must identify a stored entry or a draft. */
   prefillSource?: PrefillSource;
+  startsInNamingForm?: boolean;
 };
 
 function EditorSessionLoader({
   entryId,
   prefillSource,
-  onRevert,
+  ...editorProps
 }: EntryEditorScreenProps & { onRevert: () => void }) {
   const dispatch = useAppDispatch();
   const [session] = useState(() =>
@@ -24,7 +26,11 @@ function EditorSessionLoader({
   );
   if (!prefillSource && !session.storedEntry && !session.isResumed)
     return <NotFoundScreen subject="Tasting" />;
-  return <EntryEditor session={session} onRevert={onRevert} />;
+  return (
+    <EditorSessionContext value={session}>
+      <EntryEditor {...editorProps} />
+    </EditorSessionContext>
+  );
 }
 
 export function EntryEditorScreen(props: EntryEditorScreenProps) {

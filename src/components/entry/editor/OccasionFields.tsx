@@ -1,23 +1,32 @@
 import { DateInput } from "@/components/form/DateInput";
 import { FormTextField } from "@/components/form/FormTextField";
 import { SectionCard } from "@/components/ui/SectionCard";
-import type { EntryForm } from "@/hooks/entry/use-entry-editor";
-import { useFormSelector } from "@/hooks/form/use-validated-form";
+import { useEntryForm } from "@/hooks/entry/use-entry-form";
 import { ValueSuggestions } from "./ValueSuggestions";
 
-export function OccasionFields({ form }: { form: EntryForm }) {
-  const tastedOn = useFormSelector(form, (values) => values.tastedOn);
+const LINE_FIELDS = [
+  ["occasion", "Occasion"],
+  ["location", "Location"],
+] as const;
+
+export function OccasionFields() {
+  const form = useEntryForm();
+
   return (
-    <SectionCard title="When and where">
-      <FormTextField form={form} path="occasion" label="Occasion" />
-      <ValueSuggestions form={form} field="occasion" />
-      <FormTextField form={form} path="location" label="Location" />
-      <ValueSuggestions form={form} field="location" />
-      <DateInput
-        label="Tasting date"
-        value={tastedOn}
-        onChange={(date) => form.setFieldValue("tastedOn", date)}
-      />
+    <SectionCard>
+      <form.AppField name="tastedOn">
+        {() => <DateInput label="Tasting date" />}
+      </form.AppField>
+      {LINE_FIELDS.map(([field, label]) => (
+        <form.AppField key={field} name={field}>
+          {() => (
+            <>
+              <FormTextField label={label} />
+              <ValueSuggestions field={field} />
+            </>
+          )}
+        </form.AppField>
+      ))}
     </SectionCard>
   );
 }

@@ -1,44 +1,28 @@
-import { View } from "react-native";
 import { AppChip } from "@/components/ui/AppChip";
-import type { EntryForm } from "@/hooks/entry/use-entry-editor";
-import { useFormSelector } from "@/hooks/form/use-validated-form";
+import { ScrollingRow } from "@/components/ui/ScrollingRow";
+import { useBoundField } from "@/hooks/form/use-bound-field";
 import { useHistoryIndex } from "@/hooks/history/use-history-index";
 import type { LineField } from "@/lib/history/history-index";
 import { suggestFieldValues } from "@/lib/history/value-suggestions";
-import { layout } from "@/styles/layout";
 
-type ValueSuggestionsProps = {
-  form: EntryForm;
-  field: LineField;
-  onPick?: () => void;
-};
-
-/** Chips for the earlier values of field that match what is typed in it. */
-export function ValueSuggestions({
-  form,
-  field,
-  onPick,
-}: ValueSuggestionsProps) {
-  const query = useFormSelector(form, (values) => values[field]);
+/** Chips for the earlier values that match the text of the enclosing AppField. */
+export function ValueSuggestions({ field }: { field: LineField }) {
+  const { value, setValue } = useBoundField<string>();
   const historyIndex = useHistoryIndex();
-  const suggestions = suggestFieldValues(historyIndex, field, query);
+  const suggestions = suggestFieldValues(historyIndex, field, value);
   if (suggestions.length === 0) return null;
 
-  function pickValue(value: string) {
-    form.setFieldValue(field, value);
-    onPick?.();
-  }
-
   return (
-    <View style={layout.chipRow}>
-      {suggestions.map((value) => (
+    <ScrollingRow aria-label={`Earlier ${field}s`}>
+      {suggestions.map((text) => (
         <AppChip
-          key={value}
+          key={text}
           icon="history"
-          label={value}
-          onPress={() => pickValue(value)}
+          label={text}
+          isSelected={text === value}
+          onPress={() => setValue(text)}
         />
       ))}
-    </View>
+    </ScrollingRow>
   );
 }

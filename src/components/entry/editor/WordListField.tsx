@@ -1,50 +1,40 @@
+import { uniq } from "es-toolkit/array";
+import { useState } from "react";
 import { ChipInput } from "@/components/form/ChipInput";
-import { ScrollAnchor } from "@/components/form/ScrollAnchor";
-import type { EntryForm } from "@/hooks/entry/use-entry-editor";
-import { useFormSelector } from "@/hooks/form/use-validated-form";
-import { useHistoryIndex } from "@/hooks/history/use-history-index";
-import type { DrinkSuggestion } from "@/lib/history/drink-suggestions";
+import { useEditorSession } from "@/contexts/editor-session-context";
+import { useRuntime } from "@/contexts/runtime-context";
+import { useEntryForm, useEntryValues } from "@/hooks/entry/use-entry-form";
+import { getDrinkCategory } from "@/lib/categories";
 import { findDrinkTastings } from "@/lib/history/drink-tastings";
 import { rankWords } from "@/lib/history/value-suggestions";
 import type { WordField } from "@/lib/word-list";
 
-type WordListFieldProps = {
-  form: EntryForm;
-  field: WordField;
-  pickedDrink?: DrinkSuggestion;
-};
+export function WordListField({ field }: { field: WordField }) {
+  const form = useEntryForm();
+  const { initialValues } = useEditorSession();
+  const { indexer } = useRuntime();
+  // The index as it was when the editor opened, so that indexing reorders no chip.
+  const [historyIndex] = useState(indexer.getIndex);
+  const category = useEntryValues(getDrinkCategory);
+  const earlierFlavors = useEntryValues((values) =>
+    field === "flavors" && values.category !== "flight"
+      ? uniq(
+          findDrinkTastings(historyIndex, {
+            name: values.name,
+            producer: values.producer,
+            category,
+          }).flatMap(({ entry }) => entry.flavors),
+        )
+      : [],
+  );
+  const candidates = rankWords(historyIndex, field, category, [
+    ...initialValues[field].words,
+    ...earlierFlavors,
+  ]);
 
-export function WordListField({
-  form,
-  field,
-  pickedDrink,
-}: WordListFieldProps) {
-  const historyIndex = useHistoryIndex();
-  const value = useFormSelector(form, (values) => values[field]);
-  const category = useFormSelector(form, (values) => values.category);
-  const earlierFlavors = useFormSelector(form, (values) => {
-    if (field !== "flavors") return [];
-    const { name, producer } =
-      pickedDrink?.name === values.name ? pickedDrink : values;
-    return findDrinkTastings(historyIndex, {
-      name,
-      producer,
-      category: null,
-    }).flatMap(({ entry }) => entry.flavors);
-  });
   return (
-    <ScrollAnchor name={field}>
-      <ChipInput
-        field={field}
-        value={value}
-        candidates={rankWords(
-          historyIndex,
-          field,
-          category === "flight" ? null : category,
-          earlierFlavors,
-        )}
-        onChange={(nextValue) => form.setFieldValue(field, nextValue)}
-      />
-    </ScrollAnchor>
+    <form.AppField name={field}>
+      {() => <ChipInput field={field} candidates={candidates} />}
+    </form.AppField>
   );
 }
