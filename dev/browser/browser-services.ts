@@ -39,6 +39,11 @@ export function createBrowserServices(
     ...deviceServices,
     openDatabase: createDatabaseOpener(deviceServices),
     fileSharing: createBrowserFileSharing(),
+    shareText: async (text) => window.alert(text),
+    applyColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme =
+        colorScheme === "system" ? "light dark" : colorScheme;
+    },
     screenReader: {
       // A browser announces each message itself, from its alert role.
       announceMessage() {},

@@ -11,8 +11,10 @@ const REPLACEMENTS: Record<string, string> = {
   đ: "d",
   ı: "i",
   ς: "σ",
-  "‘": "'",
-  "’": "'",
+  "‘": "",
+  "’": "",
+  ʼ: "",
+  "´": "",
   "“": '"',
   "”": '"',
 };
@@ -21,9 +23,9 @@ const REPLACEMENT_PATTERN = new RegExp(
   "g",
 );
 
-/** The form in which text is compared: without case, accents or curly quotes. */
+/** The form in which text is compared: without case, accents, apostrophes or curly quotes. */
 export function foldText(text: string): string {
-  const lowercaseText = text.toLowerCase();
+  const lowercaseText = text.toLowerCase().replaceAll("'", "");
   // normalize() crosses JNI on Android, so ASCII text skips it.
   if (!NON_ASCII_PATTERN.test(lowercaseText)) return lowercaseText;
   return lowercaseText

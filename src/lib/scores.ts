@@ -1,3 +1,5 @@
+import { formatCount, joinParts } from "./text";
+
 export const SCORE_DIMENSIONS = ["nose", "palate", "finish"] as const;
 export const SCORE_NOTE_FIELDS = SCORE_DIMENSIONS.map(
   (dimension) => `${dimension}Note` as const,
@@ -46,19 +48,38 @@ export function computeEntryScore(
     : computeOverallScore(entry);
 }
 
-export function hasAnyScore(scores: Scores): boolean {
-  return SCORE_DIMENSIONS.some((dimension) => scores[dimension] !== null);
-}
-
-/** The items with the highest overall score; several when they tie. */
+/** The items with the highest overall score: several when they tie, and none when no score is lower. */
 export function findHighestItems<Item extends Scores>(
   items: readonly Item[],
 ): Item[] {
   const overallScores = items.map(computeOverallScore);
-  const highestScore = Math.max(
-    ...overallScores.filter((score) => score !== null),
+  const distinctScores = new Set(
+    overallScores.filter((score) => score !== null),
   );
-  return items.filter((_, index) => overallScores[index] === highestScore);
+  const highestScore = Math.max(...distinctScores);
+  return distinctScores.size > 1
+    ? items.filter((_, index) => overallScores[index] === highestScore)
+    : [];
+}
+
+/** Highest first and unscored last; equal scores keep their order. A bucket sort, because there are only 102 scores. */
+export function sortByScore<Item extends { score: Score }>(
+  items: readonly Item[],
+): Item[] {
+  const buckets: Item[][] = [];
+  for (const item of items) {
+    const rank = Math.round((MAX_SCORE - (item.score ?? -0.1)) * 10);
+    (buckets[rank] ??= []).push(item);
+  }
+  return buckets.flat();
+}
+
+export function summarizeScores(scores: Score[]): string {
+  const average = computeRoundedMean(scores);
+  return joinParts([
+    formatCount(scores.length, "tasting"),
+    average === null ? null : `average ${formatScore(average)}`,
+  ]);
 }
 
 /** One step up or down within 0..MAX_SCORE; an unset score becomes the midpoint. */

@@ -52,7 +52,10 @@ export type Collection = {
 
 export type CollectionMember = { collectionId: string; entryId: string };
 
+export type ColorSchemeSetting = "system" | "light" | "dark";
+
 export type Settings = {
+  colorScheme: ColorSchemeSetting;
   ageConfirmedAt: string | null;
   onboardingCompletedAt: string | null;
   recentSearches: string[];

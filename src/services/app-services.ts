@@ -1,4 +1,5 @@
 import type { SqlConnection } from "@/lib/sql-connection";
+import type { ColorSchemeSetting } from "@/lib/types";
 import type { BillingService } from "@/services/billing/billing-service";
 import type { FileSharingService } from "./file-sharing-service";
 import type { HapticName } from "./haptics";
@@ -9,7 +10,11 @@ export type AppServices = {
   openDatabase(): Promise<SqlConnection>;
   billing: BillingService;
   fileSharing: FileSharingService;
+  /** Resolves whether the user shares text or dismisses the sheet. */
+  shareText(text: string): Promise<unknown>;
   screenReader: ScreenReaderService;
+  /** Makes the keyboard and the system's sheets follow the app's theme. */
+  applyColorScheme(colorScheme: ColorSchemeSetting): void;
   playHaptic(name: HapticName): void;
   /** Receives every unexpected error. */
   reportError(error: unknown): void;

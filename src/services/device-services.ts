@@ -1,5 +1,6 @@
 import { randomUUID } from "expo-crypto";
 import { openDatabaseAsync } from "expo-sqlite";
+import { Appearance, Share } from "react-native";
 import { createBillingService } from "@/services/billing/create-billing-service";
 import { getDeviceBillingDependencies } from "@/services/billing/device-billing";
 import type { AppServices } from "./app-services";
@@ -14,7 +15,12 @@ export function createDeviceServices(): AppServices {
       openDatabaseAsync("palatebook.db", { useNewConnection: true }),
     billing: createBillingService(getDeviceBillingDependencies()),
     fileSharing: deviceFileSharing,
+    shareText: (message) => Share.share({ message }),
     screenReader: deviceScreenReader,
+    applyColorScheme: (colorScheme) =>
+      Appearance.setColorScheme(
+        colorScheme === "system" ? "unspecified" : colorScheme,
+      ),
     playHaptic: playDeviceHaptic,
     reportError: (error) => console.error(error),
     getCurrentTime: () => new Date(),

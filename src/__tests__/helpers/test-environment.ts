@@ -30,6 +30,7 @@ export async function createTestEnvironment({
     files: new Map(),
     sharedFileNames: [],
     openedUrls: [],
+    sharedTexts: [],
     hapticNames: [],
     reportedErrors: [],
   };
@@ -51,7 +52,9 @@ export async function createTestEnvironment({
       shareFile: async (fileName) => void device.sharedFileNames.push(fileName),
       deleteFiles: async () => device.files.clear(),
     },
+    shareText: async (text) => void device.sharedTexts.push(text),
     screenReader: deviceScreenReader,
+    applyColorScheme: (colorScheme) => void (device.colorScheme = colorScheme),
     playHaptic: (name) => void device.hapticNames.push(name),
     reportError: (error) => void device.reportedErrors.push(error),
     getCurrentTime: () => new Date(device.timeMs),

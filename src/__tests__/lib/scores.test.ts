@@ -86,4 +86,10 @@ describe("findHighestItems", () => {
     expect(findHighestItems(items)).toEqual([items[0], items[2]]);
     expect(findHighestItems([UNSET_SCORES])).toEqual([]);
   });
+
+  it("returns nothing without a lower score", () => {
+    expect(
+      findHighestItems([createScores(9), createScores(9), UNSET_SCORES]),
+    ).toEqual([]);
+  });
 });

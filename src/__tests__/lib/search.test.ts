@@ -1,18 +1,12 @@
 import * as fc from "fast-check";
+import { summarizeEntry } from "@/lib/drink/tasting";
 import { foldText } from "@/lib/fold-text";
-import {
-  filterEntries,
-  findFieldMatches,
-  parseQuery,
-} from "@/lib/search/entry-search";
+import { filterEntries, parseQuery } from "@/lib/search/entry-search";
+import { findFieldMatches } from "@/lib/search/field-matches";
 import { listMatchLines } from "@/lib/search/match-lines";
 import { addRecentSearch } from "@/lib/search/recent-searches";
 import searchCases from "../fixtures/search-cases.json";
-import {
-  createEntry,
-  createItemValues,
-  textArbitrary,
-} from "../helpers/factories";
+import { createEntry, createFlight, textArbitrary } from "../helpers/factories";
 
 function listHighlights(matches) {
   return matches.flatMap(({ text, ranges }) =>
@@ -20,11 +14,12 @@ function listHighlights(matches) {
   );
 }
 
+function findEntryMatches(entry, terms) {
+  return findFieldMatches(summarizeEntry(entry), terms);
+}
+
 const flightCase = {
-  entry: {
-    name: "Sherries",
-    flightItems: [createItemValues({ name: "Fino", note: "Salty" })],
-  },
+  entry: createFlight([{ name: "Fino", note: "Salty" }]),
   query: "salt fino",
   expectedMatch: true,
   expectedHighlights: ["Fino", "Salt"],
@@ -41,13 +36,31 @@ describe("entry search", () => {
     "searches $entry.name for $query",
     ({ entry, query, expectedMatch, expectedHighlights }) => {
       const terms = parseQuery(query);
-      const results = filterEntries([createEntry(entry)], terms);
+      const entries = [createEntry(entry)];
+      // Key by key, so that each query can narrow the previous one's matches.
+      for (let keyCount = 1; keyCount < query.length; keyCount++)
+        filterEntries(entries, parseQuery(query.slice(0, keyCount)));
+      const results = filterEntries(entries, terms);
       expect(results).toHaveLength(Number(expectedMatch));
       expect(
         listHighlights(
-          results.flatMap((result) => findFieldMatches(result, terms)),
+          results.flatMap((result) => findEntryMatches(result, terms)),
         ),
       ).toEqual(expectedHighlights);
+    },
+  );
+
+  it.each(["name", "producer", "noseNote", "palateNote", "finishNote"])(
+    "searches the %s of an entry and of a glass",
+    (field) => {
+      const entries = [
+        createEntry({ [field]: "Petrol" }),
+        createFlight([{ [field]: "Petrol" }]),
+        createFlight([{}]),
+      ];
+
+      expect(filterEntries(entries, ["petrol"])).toEqual(entries.slice(0, 2));
+      expect(filterEntries(entries, ["glass"])).toEqual([]);
     },
   );
 
@@ -64,7 +77,7 @@ describe("entry search", () => {
             notes: isEmbedded ? notes + query + name : notes,
           });
           for (const term of parseQuery(query)) {
-            const highlights = listHighlights(findFieldMatches(entry, [term]));
+            const highlights = listHighlights(findEntryMatches(entry, [term]));
             expect(highlights.length > 0).toBe(
               filterEntries([entry], [term]).length > 0,
             );
@@ -113,7 +126,7 @@ describe("entry search", () => {
             padding.repeat(40),
           ].join(""),
         });
-        const lines = listMatchLines(findFieldMatches(entry, ["petrol"]));
+        const lines = listMatchLines(findEntryMatches(entry, ["petrol"]));
         expect(listHighlights(lines)).toEqual(["Petrol"]);
         expect(lines[0].ranges[0].start).toBeLessThan(30);
         expect(lines[0].text.isWellFormed()).toBe(true);

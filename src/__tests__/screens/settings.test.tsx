@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { THEMES } from "@/styles/themes";
 import {
   advanceTime,
   fillFields,
@@ -74,4 +75,16 @@ it("opens the store's subscription page", async () => {
       /^https:\/\/play\.google\.com\/store\/account\/subscriptions\?sku=.+&package=.+/,
     ),
   ]);
+});
+
+it("stores and applies the theme setting", async () => {
+  await pressButtons("Dark");
+
+  expect(screen.getByText("Appearance")).toHaveStyle({
+    color: THEMES.dark.colors.onSurface,
+  });
+  expect([
+    app.device.colorScheme,
+    app.readTables().settings[0].colorScheme,
+  ]).toEqual(["dark", "dark"]);
 });

@@ -1,3 +1,4 @@
+import { listRows } from "@/lib/search/list-rows";
 import {
   changeBottleQuantity,
   deleteBottle,
@@ -12,11 +13,8 @@ import {
 import { checkEntitlement } from "@/store/entitlement/entitlement-thunks";
 import { saveEntry } from "@/store/entries/entry-thunks";
 import { exportJournal } from "@/store/export/export-thunks";
-import { selectFilteredEntries } from "@/store/filters/filter-selectors";
-import {
-  categoryFilterToggled,
-  collectionFilterToggled,
-} from "@/store/filters/filters-slice";
+import { selectListedEntries } from "@/store/filters/filter-selectors";
+import { filtersAdded, selectFilters } from "@/store/filters/filters-slice";
 import {
   deleteAllData,
   eraseResidualData,
@@ -26,6 +24,14 @@ import { createBottleValues, createEntryValues } from "../helpers/factories";
 import { createTestStore } from "../helpers/test-environment";
 
 let app;
+
+function selectFilteredEntries(state) {
+  return listRows(selectListedEntries(state), {
+    filters: selectFilters(state),
+    terms: [],
+    order: "newest",
+  });
+}
 
 function lapseSubscription() {
   app.fakeStore.setSubscription("none");
@@ -49,9 +55,9 @@ describe("cellar", () => {
     [9, 0],
   ])(
     "after %i concurrent decrements of 5 has quantity %i",
-    async (length, quantity) => {
+    async (decrementCount, quantity) => {
       await Promise.all(
-        Array.from({ length }, () =>
+        Array.from({ length: decrementCount }, () =>
           app.dispatch(changeBottleQuantity("bottle", -1)),
         ),
       );
@@ -116,11 +122,11 @@ describe("collections", () => {
     await app.dispatch(
       saveEntry("beer", createEntryValues({ category: "beer" })),
     );
-    app.dispatch(collectionFilterToggled("collection"));
+    app.dispatch(filtersAdded({ collectionId: "collection" }));
     expect(selectFilteredEntries(app.getState())).toMatchObject([
       { id: "entry" },
     ]);
-    app.dispatch(categoryFilterToggled("beer"));
+    app.dispatch(filtersAdded({ category: "beer" }));
     expect(selectFilteredEntries(app.getState())).toEqual([]);
     await app.dispatch(deleteCollection("collection"));
     expect(selectFilteredEntries(app.getState())).toMatchObject([
@@ -148,10 +154,12 @@ describe("after a lapse", () => {
       ),
       exportJournal: exportJournal(() => {}),
     }),
-  )("refuses %s", async (_name, write) => {
+  )("refuses %s", async (_name, writeThunk) => {
     await lapseSubscription();
     const expectedTables = app.database.readAllTables();
-    expect(await app.dispatch(write)).toMatchObject({ reason: "pro-required" });
+    expect(await app.dispatch(writeThunk)).toMatchObject({
+      reason: "pro-required",
+    });
     expect(app.database.readAllTables()).toEqual(expectedTables);
   });
 

@@ -4,11 +4,14 @@ import { JournalLoadingScreen } from "@/components/layout/JournalLoadingScreen";
 import { useIsEntryLoading } from "@/hooks/entry/use-is-entry-loading";
 
 export default function EntryDetailRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, glassId } = useLocalSearchParams<{
+    id: string;
+    glassId?: string;
+  }>();
   const isLoading = useIsEntryLoading(id);
   return isLoading ? (
     <JournalLoadingScreen />
   ) : (
-    <EntryDetailScreen key={id} entryId={id} />
+    <EntryDetailScreen key={glassId ?? id} entryId={id} glassId={glassId} />
   );
 }

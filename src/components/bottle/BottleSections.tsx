@@ -8,6 +8,7 @@ import { useEntryNavigation } from "@/hooks/entry/use-entry-navigation";
 import { useAppSelector } from "@/hooks/use-store";
 import { CATEGORY_ICONS, CATEGORY_LABELS } from "@/lib/categories";
 import { formatCalendarDate } from "@/lib/dates";
+import { summarizeEntry } from "@/lib/drink/tasting";
 import { joinParts } from "@/lib/text";
 import type { Bottle } from "@/lib/types";
 import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
@@ -65,7 +66,10 @@ export function BottleSections({ bottle }: { bottle: Bottle }) {
         </>
       )}
       <NotesCard notes={bottle.notes} />
-      <RelatedTastings title="Tastings" entries={linkedEntries} />
+      <RelatedTastings
+        title="Tastings"
+        tastings={linkedEntries.map(summarizeEntry)}
+      />
     </ContentScrollView>
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from "react";
-import { EntryRow } from "@/components/entry/EntryRow";
+import { TastingRow } from "@/components/entry/TastingRow";
 import { NotFoundScreen } from "@/components/layout/NotFoundScreen";
 import { RecordList } from "@/components/layout/RecordList";
 import { ProDetailScreen } from "@/components/paywall/ProDetailScreen";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppIconButton } from "@/components/ui/AppIconButton";
 import { AppText } from "@/components/ui/AppText";
 import { EmptyListView } from "@/components/ui/EmptyListView";
@@ -10,6 +11,7 @@ import { useSnackbar } from "@/contexts/snackbar-context";
 import { useDetailRecord } from "@/hooks/use-detail-record";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
+import { summarizeEntry } from "@/lib/drink/tasting";
 import { quoteName } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import {
@@ -23,6 +25,7 @@ import {
 import { selectIsPro } from "@/store/entitlement/entitlement-selectors";
 import { layout } from "@/styles/layout";
 import { CollectionNameDialog } from "./CollectionNameDialog";
+import { MemberPickerDialog } from "./MemberPickerDialog";
 
 export function CollectionDetailScreen({
   collectionId,
@@ -42,6 +45,7 @@ export function CollectionDetailScreen({
   );
   const runWrite = useWrite();
   const { showSnackbar } = useSnackbar();
+  const [isAdding, setIsAdding] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   if (!collection) return <NotFoundScreen subject="Collection" />;
 
@@ -62,6 +66,18 @@ export function CollectionDetailScreen({
       deleteTitle="Delete this collection?"
       deleteMessage={`“${collection.name}” will be deleted. Its tastings stay in your Journal.`}
       onDelete={deleteRecord}
+      footer={
+        isPro && (
+          <AppButton
+            mode="contained"
+            icon="plus"
+            onPress={() => setIsAdding(true)}
+            style={layout.grow}
+          >
+            Add tastings
+          </AppButton>
+        )
+      }
     >
       <RecordList
         data={entries}
@@ -79,12 +95,12 @@ export function CollectionDetailScreen({
           <EmptyListView
             icon="bookmark-outline"
             title="Nothing here yet"
-            message="Open a tasting and choose Add to collection."
+            message="Add tastings here, or from a tasting’s own page."
           />
         }
         renderItem={({ item }) => (
-          <EntryRow
-            entry={item}
+          <TastingRow
+            tasting={summarizeEntry(item)}
             trailingActions={
               isPro && (
                 <AppIconButton
@@ -97,6 +113,12 @@ export function CollectionDetailScreen({
           />
         )}
       />
+      {isAdding && (
+        <MemberPickerDialog
+          collection={collection}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
       {isRenaming && (
         <CollectionNameDialog
           collection={collection}

@@ -1,45 +1,52 @@
-import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
 import { ScoreBadge } from "@/components/score/ScoreBadge";
 import { AppText, MutedText } from "@/components/ui/AppText";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { ListRow } from "@/components/ui/ListRow";
+import { ListSummary } from "@/components/ui/ListSummary";
 import { SectionCard } from "@/components/ui/SectionCard";
+import { openTasting } from "@/hooks/entry/open-tasting";
 import { formatCalendarDate } from "@/lib/dates";
-import { computeEntryScore } from "@/lib/scores";
+import type { Tasting } from "@/lib/drink/tasting";
+import { summarizeScores } from "@/lib/scores";
 import { joinParts } from "@/lib/text";
-import type { Entry } from "@/lib/types";
 import { layout } from "@/styles/layout";
 
 const INITIAL_ROW_COUNT = 5;
 const PAGE_SIZE = 25;
 
-type RelatedTastingsProps = { title: string; entries: readonly Entry[] };
-
-export function RelatedTastings({ title, entries }: RelatedTastingsProps) {
+export function RelatedTastings({
+  title,
+  tastings,
+}: {
+  title: string;
+  tastings: Tasting[];
+}) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  if (entries.length === 0) return null;
+  if (tastings.length === 0) return null;
+
   return (
     <SectionCard title={title} isList>
-      {entries.slice(0, rowCount).map((entry) => (
+      <ListSummary text={summarizeScores(tastings.map(({ score }) => score))} />
+      {tastings.slice(0, rowCount).map((tasting) => (
         <ListRow
-          key={entry.id}
+          key={tasting.id}
           testID="related-tasting"
-          onPress={() => router.navigate(`/entries/${entry.id}`)}
+          onPress={() => openTasting(tasting)}
         >
-          <ScoreBadge score={computeEntryScore(entry)} diameter={36} />
+          <ScoreBadge score={tasting.score} diameter={36} />
           <View style={layout.fill}>
             <AppText variant="titleSmall">
-              {formatCalendarDate(entry.tastedOn)}
+              {formatCalendarDate(tasting.entry.tastedOn)}
             </AppText>
             <MutedText numberOfLines={1}>
-              {joinParts([entry.year, entry.name])}
+              {joinParts([tasting.year, tasting.entry.name])}
             </MutedText>
           </View>
         </ListRow>
       ))}
-      {entries.length > rowCount && (
+      {tastings.length > rowCount && (
         <LabeledRow
           icon="chevron-down"
           title="Show more"

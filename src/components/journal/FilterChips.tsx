@@ -1,68 +1,66 @@
-import { ScrollView } from "react-native";
+import { View } from "react-native";
 import { AppChip } from "@/components/ui/AppChip";
-import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { ScrollingRow } from "@/components/ui/ScrollingRow";
+import { useAppDispatch, useFocusedSelector } from "@/hooks/use-store";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
-import {
-  CATEGORY_ICONS,
-  CATEGORY_LABELS,
-  ENTRY_CATEGORIES,
-} from "@/lib/categories";
-import { selectCollections } from "@/store/collections/collections-slice";
-import {
-  categoryFilterToggled,
-  collectionFilterToggled,
-  selectFilters,
-} from "@/store/filters/filters-slice";
+import { selectFilterChoices } from "@/store/filters/filter-selectors";
+import { filterRemoved, filtersAdded } from "@/store/filters/filters-slice";
+import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
 
+/** The active filters wrap and never scroll, so that all of them are always in view. */
 export function FilterChips() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const filters = useAppSelector(selectFilters);
-  const collections = useAppSelector(selectCollections);
+  const { activeChoices, inactiveChoices } =
+    useFocusedSelector(selectFilterChoices);
+  const hasFilters = activeChoices.length > 0;
+
   return (
-    <ScrollView
-      horizontal
+    <View
       role="group"
       aria-label="Filters"
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.content}
+      style={[layout.chipRow, styles.bar, hasFilters && styles.inset]}
     >
-      {ENTRY_CATEGORIES.map((category) => (
+      {activeChoices.map(({ field, label, icon }) => (
         <AppChip
-          key={category}
-          icon={CATEGORY_ICONS[category]}
-          label={CATEGORY_LABELS[category]}
-          isSelected={category === filters.category}
-          onPress={() => dispatch(categoryFilterToggled(category))}
+          key={field}
+          isSelected
+          icon={icon}
+          trailingIcon="close"
+          label={label}
+          onPress={() => dispatch(filterRemoved(field))}
         />
       ))}
-      {collections.map(({ id, name }) => (
-        <AppChip
-          key={id}
-          icon="bookmark-outline"
-          label={name}
-          isSelected={id === filters.collectionId}
-          onPress={() => dispatch(collectionFilterToggled(id))}
-        />
-      ))}
-    </ScrollView>
+      <ScrollingRow
+        style={styles.choices}
+        contentContainerStyle={[
+          styles.choicesContent,
+          !hasFilters && styles.inset,
+        ]}
+      >
+        {inactiveChoices.map(({ field, value, label, icon }) => (
+          <AppChip
+            key={value}
+            isSelected={false}
+            icon={icon}
+            label={label}
+            onPress={() => dispatch(filtersAdded({ [field]: value }))}
+          />
+        ))}
+      </ScrollingRow>
+    </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   bar: {
-    flexGrow: 0,
-    flexShrink: 0,
+    paddingVertical: SPACING.xs,
     borderBottomWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  content: {
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
-  },
+  inset: { paddingLeft: SPACING.lg },
+  choices: { flexGrow: 1, flexBasis: 88 },
+  choicesContent: { paddingRight: SPACING.lg },
 }));

@@ -5,8 +5,7 @@ import { NoMatchesView } from "./NoMatchesView";
 
 export function JournalEmptyView({ onAdd }: { onAdd: () => void }) {
   const hasFilters = useAppSelector(selectHasFilters);
-  if (hasFilters)
-    return <NoMatchesView message="No tasting fits these filters." />;
+  if (hasFilters) return <NoMatchesView />;
   return (
     <EmptyListView
       icon="glass-wine"

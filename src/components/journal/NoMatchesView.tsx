@@ -1,23 +1,31 @@
 import { EmptyListView } from "@/components/ui/EmptyListView";
-import { useAppDispatch } from "@/hooks/use-store";
-import { filtersCleared } from "@/store/filters/filters-slice";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { quoteName } from "@/lib/text";
+import { selectFilterChoices } from "@/store/filters/filter-selectors";
+import { filtersReplaced } from "@/store/filters/filters-slice";
 
-type NoMatchesViewProps = { message: string; onClear?: () => void };
-
-export function NoMatchesView({ message, onClear }: NoMatchesViewProps) {
+/** Clear filters removes the filters, or calls onClearQuery when there are none. */
+export function NoMatchesView({ onClearQuery }: { onClearQuery?: () => void }) {
   const dispatch = useAppDispatch();
-
-  function clearFilters() {
-    dispatch(filtersCleared());
-    onClear?.();
-  }
+  const { activeChoices } = useAppSelector(selectFilterChoices);
+  const filterNames = activeChoices
+    .map(({ label }) => quoteName(label))
+    .join(" and ");
 
   return (
     <EmptyListView
       icon="magnify-close"
       title="Nothing matches"
-      message={message}
-      action={{ label: "Clear filters", onPress: clearFilters }}
+      message={
+        filterNames
+          ? `The list is filtered by ${filterNames}.`
+          : "Check the spelling, or try fewer words."
+      }
+      action={{
+        label: "Clear filters",
+        onPress: () =>
+          filterNames ? dispatch(filtersReplaced({})) : onClearQuery?.(),
+      }}
     />
   );
 }

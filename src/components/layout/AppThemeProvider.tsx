@@ -1,8 +1,11 @@
 import { StatusBar } from "expo-status-bar";
-import type { ComponentProps, PropsWithChildren } from "react";
+import { useEffect, type ComponentProps, type PropsWithChildren } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { useServices } from "@/contexts/runtime-context";
+import { useAppSelector } from "@/hooks/use-store";
+import { selectColorScheme } from "@/store/settings/settings-slice";
 import { THEMES } from "@/styles/themes";
 
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
@@ -11,13 +14,17 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
   ),
 };
 
-/** Gives Paper and the status bar the theme of the system's color scheme. */
+/** Gives Paper and the status bar the theme that Settings selects. */
 export function AppThemeProvider({ children }: PropsWithChildren) {
-  const colorScheme = useColorScheme();
+  const { applyColorScheme } = useServices();
+  const setting = useAppSelector(selectColorScheme);
+  const systemColorScheme = useColorScheme();
+  useEffect(() => applyColorScheme(setting), [applyColorScheme, setting]);
+  const colorScheme = setting === "system" ? systemColorScheme : setting;
   const theme = THEMES[colorScheme === "dark" ? "dark" : "light"];
   return (
     <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <StatusBar style="auto" />
+      <StatusBar style={theme.dark ? "light" : "dark"} />
       {children}
     </PaperProvider>
   );

@@ -15,6 +15,7 @@ type ProDetailScreenProps = {
   deleteTitle: string;
   deleteMessage: string;
   onDelete: () => void;
+  footer?: ReactNode;
   children: ReactNode;
 };
 
@@ -27,6 +28,7 @@ export function ProDetailScreen({
   deleteTitle,
   deleteMessage,
   onDelete,
+  footer,
   children,
 }: ProDetailScreenProps) {
   const isPro = useAppSelector(selectIsPro);
@@ -35,6 +37,7 @@ export function ProDetailScreen({
     <ScreenLayout
       title={title}
       hasBackButton
+      footer={footer}
       actions={
         isPro && (
           <>

@@ -9,7 +9,7 @@ export function HighlightedText({ text, ranges }: MatchedText) {
   return (
     <>
       {ranges.map(({ start, end }, index) => (
-        <Fragment key={start}>
+        <Fragment key={index}>
           {text.slice(ranges[index - 1]?.end ?? 0, start)}
           <Text testID="search-highlight" style={styles.highlight}>
             {text.slice(start, end)}

@@ -1,35 +1,39 @@
 import { useDeferredValue, useState } from "react";
 import { Keyboard } from "react-native";
-import { EntryRow } from "@/components/entry/EntryRow";
 import { FilterChips } from "@/components/journal/FilterChips";
-import { NoMatchesView } from "@/components/journal/NoMatchesView";
-import { RecordList } from "@/components/layout/RecordList";
+import { ListOrderButton } from "@/components/journal/ListOrderButton";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { SearchInput } from "@/components/ui/SearchInput";
-import { useAppSelector } from "@/hooks/use-store";
+import { openTasting } from "@/hooks/entry/open-tasting";
+import { useFocusedSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
-import { filterEntries, parseQuery } from "@/lib/search/entry-search";
-import { selectFilteredEntries } from "@/store/filters/filter-selectors";
-import { selectFilters } from "@/store/filters/filters-slice";
+import type { Tasting } from "@/lib/drink/tasting";
+import { parseQuery } from "@/lib/search/entry-search";
+import { selectHasFilters } from "@/store/filters/filters-slice";
 import { recordSearch } from "@/store/settings/settings-thunks";
+import { SearchResults } from "./SearchResults";
 import { SearchShortcuts } from "./SearchShortcuts";
 
 export function SearchScreen() {
   const [query, setQuery] = useState("");
   // The field shows each keystroke at once, and the results follow.
   const deferredQuery = useDeferredValue(query);
-  const entries = useAppSelector(selectFilteredEntries);
-  const filters = useAppSelector(selectFilters);
+  const hasFilters = useFocusedSelector(selectHasFilters);
   const runWrite = useWrite();
-  const terms = parseQuery(deferredQuery);
 
   function submitQuery(submittedQuery: string) {
+    setQuery(submittedQuery);
     Keyboard.dismiss();
     void runWrite(recordSearch(submittedQuery));
   }
 
+  function openResult(tasting: Tasting) {
+    submitQuery(deferredQuery);
+    openTasting(tasting);
+  }
+
   return (
-    <ScreenLayout isTab title="Search">
+    <ScreenLayout isTab title="Search" actions={<ListOrderButton />}>
       <SearchInput
         label="Search tastings"
         query={query}
@@ -37,26 +41,14 @@ export function SearchScreen() {
         onSubmit={() => submitQuery(query)}
       />
       <FilterChips />
-      {terms.length === 0 ? (
-        <SearchShortcuts onPick={setQuery} />
-      ) : (
-        <RecordList
-          data={filterEntries(entries, terms)}
-          scrollResetKey={JSON.stringify([terms, filters])}
-          ListEmptyComponent={
-            <NoMatchesView
-              message="Check the spelling, or try fewer words."
-              onClear={() => setQuery("")}
-            />
-          }
-          renderItem={({ item }) => (
-            <EntryRow
-              entry={item}
-              searchTerms={terms}
-              onOpen={() => submitQuery(deferredQuery)}
-            />
-          )}
+      {hasFilters || parseQuery(deferredQuery).length > 0 ? (
+        <SearchResults
+          query={deferredQuery}
+          onOpen={openResult}
+          onClearQuery={() => setQuery("")}
         />
+      ) : (
+        <SearchShortcuts onPickSearch={submitQuery} />
       )}
     </ScreenLayout>
   );

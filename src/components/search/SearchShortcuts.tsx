@@ -1,51 +1,74 @@
 import { View } from "react-native";
 import { ContentScrollView } from "@/components/layout/ContentScrollView";
 import { AppChip } from "@/components/ui/AppChip";
+import { AppIconButton } from "@/components/ui/AppIconButton";
 import { EmptyListView } from "@/components/ui/EmptyListView";
+import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
-import { useHistoryIndex } from "@/hooks/history/use-history-index";
-import { useAppSelector } from "@/hooks/use-store";
+import { useCompleteHistoryIndex } from "@/hooks/history/use-history-index";
+import { useAppDispatch, useAppSelector } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
 import { findTopTags } from "@/lib/history/value-suggestions";
+import { shortenName } from "@/lib/text";
+import { filtersAdded } from "@/store/filters/filters-slice";
 import { selectRecentSearches } from "@/store/settings/settings-slice";
+import { removeRecentSearch } from "@/store/settings/settings-thunks";
 import { layout } from "@/styles/layout";
 
-/** What the Search tab offers before anything is typed. */
+/** What the Search tab offers before anything is typed or filtered. */
 export function SearchShortcuts({
-  onPick,
+  onPickSearch,
 }: {
-  onPick: (query: string) => void;
+  onPickSearch: (query: string) => void;
 }) {
+  const dispatch = useAppDispatch();
+  const runWrite = useWrite();
   const recentSearches = useAppSelector(selectRecentSearches);
-  const historyIndex = useHistoryIndex();
-  const topTags = findTopTags(historyIndex);
-  const sections = [
-    { title: "Recent searches", icon: "history", queries: recentSearches },
-    { title: "Top tags", icon: "tag-outline", queries: topTags },
-  ].filter(({ queries }) => queries.length > 0);
+  const historyIndex = useCompleteHistoryIndex();
+  const topTags = historyIndex ? findTopTags(historyIndex) : [];
 
   return (
     <ContentScrollView>
-      {sections.length === 0 && (
+      {recentSearches.length + topTags.length === 0 && (
         <EmptyListView
           icon="magnify"
           title="Find any tasting"
-          message="Search by drink, producer, flavor, tag, occasion or a word from your notes."
+          message="Search by drink, producer, year, flavor, tag, occasion, place or a word from your notes."
         />
       )}
-      {sections.map(({ title, icon, queries }) => (
-        <SectionCard key={title} title={title}>
+      {recentSearches.length > 0 && (
+        <SectionCard title="Recent searches" isList>
+          {recentSearches.map((query) => (
+            <LabeledRow
+              key={query}
+              icon="history"
+              title={shortenName(query)}
+              onPress={() => onPickSearch(query)}
+              trailingActions={
+                <AppIconButton
+                  icon="close"
+                  label={`Remove ${shortenName(query)}`}
+                  onPress={() => runWrite(removeRecentSearch(query))}
+                />
+              }
+            />
+          ))}
+        </SectionCard>
+      )}
+      {topTags.length > 0 && (
+        <SectionCard title="Top tags">
           <View style={layout.chipRow}>
-            {queries.map((query) => (
+            {topTags.map((tag) => (
               <AppChip
-                key={query}
-                icon={icon}
-                label={query}
-                onPress={() => onPick(query)}
+                key={tag}
+                icon="tag-outline"
+                label={tag}
+                onPress={() => dispatch(filtersAdded({ tags: tag }))}
               />
             ))}
           </View>
         </SectionCard>
-      ))}
+      )}
     </ContentScrollView>
   );
 }

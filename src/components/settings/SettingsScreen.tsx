@@ -7,6 +7,7 @@ import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { layout } from "@/styles/layout";
 import legalText from "../../../assets/legal-text.json";
+import { AppearanceSection } from "./AppearanceSection";
 import { DataSection } from "./DataSection";
 import { SubscriptionSection } from "./SubscriptionSection";
 
@@ -16,6 +17,7 @@ export function SettingsScreen() {
       <ContentScrollView>
         <SubscriptionSection />
         <DataSection />
+        <AppearanceSection />
         <SectionCard title="Responsible use">
           <MutedText>{legalText.responsibleUse}</MutedText>
           <MutedText>{legalText.noPurchase}</MutedText>

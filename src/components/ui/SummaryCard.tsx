@@ -1,50 +1,18 @@
-import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Divider } from "react-native-paper";
-import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
-import { AppText, MutedText } from "./AppText";
 import { AttributeList, type Attribute } from "./AttributeList";
+import { RecordHeading, type RecordHeadingProps } from "./RecordHeading";
 import { SectionCard } from "./SectionCard";
-
-const LONG_HEADER_LENGTH = 80;
-
-type SummaryCardProps = {
-  name: string;
-  subtitle: string;
-  badge: ReactNode;
-  attributes: Attribute[];
-};
 
 /** The first card of a detail screen. */
 export function SummaryCard({
-  name,
-  subtitle,
-  badge,
   attributes,
-}: SummaryCardProps) {
-  const isLong = name.length + subtitle.length > LONG_HEADER_LENGTH;
+  ...headingProps
+}: RecordHeadingProps & { attributes: Attribute[] }) {
   return (
     <SectionCard style={styles.card}>
-      <View style={styles.header}>
-        <View style={layout.fill}>
-          <AppText
-            selectable
-            role="heading"
-            aria-level={2}
-            variant="headlineSmall"
-            style={isLong && styles.longName}
-          >
-            {name}
-          </AppText>
-          {subtitle !== "" && (
-            <MutedText variant={isLong ? "bodyMedium" : "bodyLarge"}>
-              {subtitle}
-            </MutedText>
-          )}
-        </View>
-        {badge}
-      </View>
+      <RecordHeading {...headingProps} />
       <Divider style={styles.divider} />
       <AttributeList attributes={attributes} />
     </SectionCard>
@@ -53,7 +21,5 @@ export function SummaryCard({
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.lg },
-  header: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
-  longName: { fontSize: 17, lineHeight: 22 },
   divider: { marginVertical: SPACING.xs },
 });

@@ -4,6 +4,7 @@ import { useSnackbar } from "@/contexts/snackbar-context";
 import { useProGate } from "@/hooks/entitlement/use-pro-gate";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import { useAppDispatch } from "@/hooks/use-store";
+import { SHARE_FAILURE_MESSAGE } from "@/lib/share-text";
 import { exportJournal, type ExportedFile } from "@/store/export/export-thunks";
 
 type ExportState =
@@ -24,7 +25,7 @@ export function useExport() {
     setIsSharing(true);
     await fileSharing.shareFile(fileName).catch((error) => {
       reportError(error);
-      showSnackbar("Couldn’t open the share sheet. Try Share again.");
+      showSnackbar(SHARE_FAILURE_MESSAGE);
     });
     setIsSharing(false);
   }

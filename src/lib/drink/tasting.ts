@@ -1,11 +1,14 @@
 import { pick } from "es-toolkit/object";
-import type { DrinkCategory } from "@/lib/categories";
+import { getDrinkCategory, type DrinkCategory } from "@/lib/categories";
 import { memoizeByObject } from "@/lib/memoize";
 import {
   computeEntryScore,
   computeOverallScore,
+  findHighestItems,
+  formatScore,
   type Score,
 } from "@/lib/scores";
+import { formatCount, joinParts } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import { DRINK_FIELDS, type Drink } from "./drink-fields";
 
@@ -35,7 +38,7 @@ export const summarizeEntry = memoizeByObject((entry: Entry): Tasting => ({
   id: entry.id,
   entry,
   glassNumber: null,
-  category: entry.category === "flight" ? entry.flightCategory : entry.category,
+  category: getDrinkCategory(entry),
   notes: entry.notes,
   score: computeEntryScore(entry),
   isDrink: entry.category !== "flight",
@@ -58,4 +61,18 @@ export const listTastings = memoizeByObject((entry: Entry): Tasting[] => {
 
 export function listGlasses(entry: Entry): Tasting[] {
   return listTastings(entry).filter(({ glassNumber }) => glassNumber !== null);
+}
+
+/** For a glass, its flight's title; for a flight, its glass count and best glass; otherwise empty. */
+export function describeFlightRole({ entry, glassNumber }: Tasting): string {
+  if (glassNumber !== null) return `In ${entry.name}`;
+  if (entry.category !== "flight") return "";
+  const glasses = listGlasses(entry);
+  const [bestGlass] = findHighestItems(glasses);
+  return joinParts([
+    formatCount(glasses.length, "glass", "glasses"),
+    bestGlass
+      ? `best ${formatScore(bestGlass.score)}, ${bestGlass.name}`
+      : null,
+  ]);
 }

@@ -20,7 +20,7 @@ export type UsageTable = ReadonlyMap<string, Usage>;
 
 /** Folded text without punctuation, with a space before each word: "Bee's Knees" gives " bees knees". */
 export function foldWords(text: string): string {
-  return ` ${foldText(text)}`.replaceAll("'", "").replace(/[\s\p{P}]+/gu, " ");
+  return ` ${foldText(text)}`.replace(/[\s\p{P}]+/gu, " ");
 }
 
 function compareTastings(left: Tasting, right: Tasting): number {

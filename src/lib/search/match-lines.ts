@@ -1,36 +1,25 @@
-import type { FieldMatch, SearchField } from "./entry-search";
-import { createExcerpt, type MatchedText } from "./text-ranges";
+import type { FieldMatch } from "./field-matches";
+import { createExcerpt } from "./text-ranges";
 
 const MAX_LINE_COUNT = 4;
-// A row shows about this much of its name and producer at the smallest screen width.
-const VISIBLE_LINE_LENGTH = 24;
 
-const FIELD_LABELS: Record<SearchField, string> = {
-  name: "Name",
-  itemName: "Glass",
-  producer: "Producer",
-  flavors: "Flavor",
-  tags: "Tag",
-  occasion: "Occasion",
-  notes: "Notes",
+// A row shows about this many characters of each field at the smallest screen width.
+const VISIBLE_LENGTHS: Partial<Record<FieldMatch["field"], number>> = {
+  name: 40,
+  producer: 14,
+  year: 4,
 };
 
-function isVisibleInRow({ field, ranges }: FieldMatch): boolean {
+function isVisibleInRow({ field, isOwn, ranges }: FieldMatch): boolean {
   return (
-    (field === "name" || field === "producer") &&
-    ranges.some(({ start }) => start < VISIBLE_LINE_LENGTH)
+    isOwn && ranges.some(({ start }) => start < (VISIBLE_LENGTHS[field] ?? 0))
   );
 }
 
-/** A labeled excerpt for each match that the row's name and producer lines do not already show. */
-export function listMatchLines(
-  matches: FieldMatch[],
-): (MatchedText & { label: string })[] {
+/** An excerpt of each match that the row's first two lines do not already show. */
+export function listMatchLines(matches: FieldMatch[]): FieldMatch[] {
   return matches
     .filter((match) => !isVisibleInRow(match))
     .slice(0, MAX_LINE_COUNT)
-    .map((match) => ({
-      label: FIELD_LABELS[match.field],
-      ...createExcerpt(match),
-    }));
+    .map((match) => ({ ...match, ...createExcerpt(match) }));
 }

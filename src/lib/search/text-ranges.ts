@@ -6,8 +6,8 @@ export type TextRange = { start: number; end: number };
 export type MatchedText = { text: string; ranges: TextRange[] };
 
 // What folding can resize: a character with its combining marks or trailing
-// Hangul jamo, or any other non-ASCII character.
-const CLUSTER_PATTERN = /\P{M}?[\p{M}\u1160-\u11ff]+|[^\u0000-\u007f]/gu;
+// Hangul jamo, any other non-ASCII character, or an apostrophe.
+const CLUSTER_PATTERN = /\P{M}?[\p{M}\u1160-\u11ff]+|[^\u0000-\u007f]|'/gu;
 
 const EXCERPT_LEAD_LENGTH = 24;
 const EXCERPT_LENGTH = 200;
@@ -31,6 +31,8 @@ export function unfoldRanges(
   text: string,
   foldedRanges: TextRange[],
 ): TextRange[] {
+  if (text.search(CLUSTER_PATTERN) === -1) return foldedRanges;
+
   // For each code unit of the folded text, the range of text that produced it.
   const starts: number[] = [];
   const ends: number[] = [];
@@ -44,7 +46,7 @@ export function unfoldRanges(
   for (const { 0: cluster, index } of text.matchAll(CLUSTER_PATTERN)) {
     appendAsciiUntil(index);
     offset += cluster.length;
-    for (let count = foldText(cluster).length; count > 0; count--) {
+    for (let unitCount = foldText(cluster).length; unitCount > 0; unitCount--) {
       starts.push(index);
       ends.push(offset);
     }
@@ -61,7 +63,7 @@ function alignToCodePoint(text: string, offset: number): number {
   return (text.codePointAt(offset - 1) ?? 0) > 0xffff ? offset - 1 : offset;
 }
 
-/** One line of text that begins shortly before the first range, at a word where possible. */
+/** One line of text that begins up to EXCERPT_LEAD_LENGTH before the first range, at a word where possible. */
 export function createExcerpt({ text, ranges }: MatchedText): MatchedText {
   const matchStart = ranges[0]?.start ?? 0;
   const leadStart = alignToCodePoint(

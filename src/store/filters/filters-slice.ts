@@ -1,51 +1,59 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { EntryCategory } from "@/lib/categories";
+import type { ListFilters, ListOrder } from "@/lib/search/list-rows";
 import { collectionDeleted } from "@/store/collections/collections-slice";
 import { allDataDeleted, entrySaved } from "@/store/events";
 
-type ListFilters = {
-  category: EntryCategory | null;
-  collectionId: string | null;
+const initialState: { values: ListFilters; order: ListOrder } = {
+  values: {},
+  order: "newest",
 };
 
-const initialState: ListFilters = { category: null, collectionId: null };
-
+/** The filters and order that the Journal and Search share. The lists scroll to the top whenever this state is replaced. */
 export const filtersSlice = createSlice({
   name: "filters",
   initialState,
   reducers: {
-    categoryFilterToggled(state, { payload }: PayloadAction<EntryCategory>) {
-      state.category = state.category === payload ? null : payload;
+    filtersAdded(state, { payload }: PayloadAction<ListFilters>) {
+      Object.assign(state.values, payload);
     },
-    collectionFilterToggled(state, { payload }: PayloadAction<string>) {
-      state.collectionId = state.collectionId === payload ? null : payload;
+    filterRemoved(state, { payload }: PayloadAction<keyof ListFilters>) {
+      delete state.values[payload];
     },
-    filtersCleared: () => initialState,
+    filtersReplaced(state, { payload }: PayloadAction<ListFilters>) {
+      state.values = payload;
+    },
+    orderToggled(state) {
+      state.order = state.order === "newest" ? "highest" : "newest";
+    },
   },
   extraReducers: (builder) =>
     builder
       .addCase(entrySaved, (state, { payload: { entry, isNew } }) => {
         if (!isNew) return state;
-        // Always a new object: the lists scroll to the top whenever the filters are replaced.
+        const { category } = entry;
         return {
-          category: state.category === entry.category ? entry.category : null,
-          collectionId: null,
+          ...initialState,
+          values: state.values.category === category ? { category } : {},
         };
       })
       .addCase(collectionDeleted, (state, { payload }) => {
-        if (state.collectionId === payload) state.collectionId = null;
+        if (state.values.collectionId === payload)
+          delete state.values.collectionId;
       })
       .addCase(allDataDeleted, () => initialState),
   selectors: {
-    selectFilters: (filters) => filters,
-    selectHasFilters: ({ category, collectionId }) =>
-      category !== null || collectionId !== null,
+    selectFilterState: (state) => state,
+    selectFilters: ({ values }) => values,
+    selectListOrder: ({ order }) => order,
+    selectHasFilters: ({ values }) => Object.keys(values).length > 0,
   },
 });
 
+export const { filtersAdded, filterRemoved, filtersReplaced, orderToggled } =
+  filtersSlice.actions;
 export const {
-  categoryFilterToggled,
-  collectionFilterToggled,
-  filtersCleared,
-} = filtersSlice.actions;
-export const { selectFilters, selectHasFilters } = filtersSlice.selectors;
+  selectFilterState,
+  selectFilters,
+  selectListOrder,
+  selectHasFilters,
+} = filtersSlice.selectors;

@@ -3,7 +3,7 @@ import {
   EMPTY_HISTORY_INDEX,
   updateHistoryIndex,
 } from "@/lib/history/history-index";
-import { getSearchText } from "@/lib/search/entry-search";
+import { getSearchText } from "@/lib/search/search-text";
 import { waitForTimeout } from "@/lib/timers";
 import type { RootState } from "@/store/root-reducer";
 import type { ThunkContext } from "@/store/thunk-context";

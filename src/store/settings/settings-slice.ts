@@ -8,6 +8,7 @@ import {
 } from "@/store/events";
 
 export const INITIAL_SETTINGS: Settings = {
+  colorScheme: "system",
   ageConfirmedAt: null,
   onboardingCompletedAt: null,
   recentSearches: [],
@@ -36,10 +37,11 @@ export const settingsSlice = createSlice({
       if (settings.ageConfirmedAt === null) return "age-gate";
       return settings.onboardingCompletedAt === null ? "welcome" : "complete";
     },
+    selectColorScheme: (settings) => settings.colorScheme,
     selectRecentSearches: (settings) => settings.recentSearches,
   },
 });
 
 export const { settingsSaved } = settingsSlice.actions;
-export const { selectOnboardingStep, selectRecentSearches } =
+export const { selectOnboardingStep, selectColorScheme, selectRecentSearches } =
   settingsSlice.selectors;

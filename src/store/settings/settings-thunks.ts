@@ -32,3 +32,9 @@ export function recordSearch(query: string): WriteThunk {
     recentSearches: addRecentSearch(recentSearches, query),
   }));
 }
+
+export function removeRecentSearch(query: string): WriteThunk {
+  return saveSettings((_timestamp, { recentSearches }) => ({
+    recentSearches: recentSearches.filter((search) => search !== query),
+  }));
+}

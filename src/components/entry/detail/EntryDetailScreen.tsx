@@ -10,9 +10,16 @@ import { useAppSelector, useFocusedSelector } from "@/hooks/use-store";
 import { selectDraftByEntryId } from "@/store/drafts/drafts-slice";
 import { selectEntryById } from "@/store/entries/entries-slice";
 import { deleteEntry } from "@/store/entries/entry-thunks";
-import { EntrySections } from "./EntrySections";
+import { EntryActions } from "./EntryActions";
+import { EntryPageView } from "./EntryPageView";
 
-export function EntryDetailScreen({ entryId }: { entryId: string }) {
+export function EntryDetailScreen({
+  entryId,
+  glassId,
+}: {
+  entryId: string;
+  glassId?: string;
+}) {
   const storedEntry = useAppSelector((state) =>
     selectEntryById(state, entryId),
   );
@@ -23,7 +30,7 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
   const hasDraft = useFocusedSelector(
     (state) => selectDraftByEntryId(state, entryId) !== undefined,
   );
-  const { openNewEntry, openEntryEditor } = useEntryNavigation();
+  const { openNewEntry } = useEntryNavigation();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (!entry) return <NotFoundScreen subject="Tasting" />;
   return (
@@ -42,13 +49,9 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
             label="Duplicate"
             onPress={() => openNewEntry({ duplicatedEntryId: entryId })}
           />
-          <AppIconButton
-            icon="pencil-outline"
-            label="Edit"
-            onPress={() => openEntryEditor(entry)}
-          />
         </>
       }
+      footer={<EntryActions entry={entry} />}
     >
       {hasDraft && (
         <UnsavedChangesNotice
@@ -56,7 +59,7 @@ export function EntryDetailScreen({ entryId }: { entryId: string }) {
           message="This tasting has unsaved changes. Edit continues them."
         />
       )}
-      <EntrySections entry={entry} />
+      <EntryPageView entry={entry} glassId={glassId} />
       {isConfirmingDelete && (
         <DeleteEntryDialog
           entry={entry}

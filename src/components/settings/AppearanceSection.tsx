@@ -1,0 +1,31 @@
+import { ChoiceChips } from "@/components/ui/ChoiceChips";
+import { SectionCard } from "@/components/ui/SectionCard";
+import { useAppSelector } from "@/hooks/use-store";
+import { useWrite } from "@/hooks/use-write";
+import type { ColorSchemeSetting } from "@/lib/types";
+import { selectColorScheme } from "@/store/settings/settings-slice";
+import { saveSettings } from "@/store/settings/settings-thunks";
+
+const CHOICES: { value: ColorSchemeSetting; label: string }[] = [
+  { value: "system", label: "System" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+];
+
+export function AppearanceSection() {
+  const setting = useAppSelector(selectColorScheme);
+  const runWrite = useWrite();
+
+  return (
+    <SectionCard title="Appearance">
+      <ChoiceChips
+        label="Theme"
+        choices={CHOICES}
+        selectedValue={setting}
+        onSelect={(colorScheme) =>
+          runWrite(saveSettings(() => ({ colorScheme })))
+        }
+      />
+    </SectionCard>
+  );
+}
