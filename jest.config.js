@@ -15,6 +15,7 @@ const transformedPackages = [
   "@shopify",
   "color",
   "p-timeout",
+  "@kayahr",
 ];
 
 module.exports = {

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { DRINK_FIELDS, type DrinkField } from "@/lib/drink/drink-fields";
 import { extractTexts, isTextList } from "@/lib/json";
 import type { Entry, FlightItem } from "@/lib/types";
-import { insertRows } from "./insert-rows";
+import { insertRows, selectIds } from "./bulk-statements";
 import type { Database, EntryTableRow } from "./tables";
 
 function toEntryRow({
@@ -149,5 +149,8 @@ export async function deleteEntries(
   database: Database,
   entryIds: string[],
 ): Promise<void> {
-  await database.deleteFrom("entries").where("id", "in", entryIds).execute();
+  await database
+    .deleteFrom("entries")
+    .where("id", "in", selectIds(entryIds))
+    .execute();
 }

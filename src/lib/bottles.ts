@@ -1,7 +1,7 @@
 import type { DrinkIdentity } from "@/lib/drink/drink-fields";
 import { parseQuery } from "@/lib/search/entry-search";
 import { foldText } from "./fold-text";
-import { formatCount } from "./text";
+import { formatCount, joinParts } from "./text";
 import type { Bottle } from "./types";
 
 export function formatQuantity(quantity: number): string {
@@ -36,4 +36,13 @@ export function getBottleIdentity({
   vintage,
 }: Bottle): DrinkIdentity {
   return { name, producer, year: vintage, abv: null };
+}
+
+export function describeStock({
+  producer,
+  vintage,
+  quantity,
+  location,
+}: Bottle): string {
+  return joinParts([producer, vintage, formatQuantity(quantity), location]);
 }

@@ -52,6 +52,9 @@ export const PAYWALL_MESSAGES = {
   cellar: "The cellar is part of Palatebook Pro.",
   bottleLink: "Bottle links are part of Palatebook Pro.",
   collections: "Collections are part of Palatebook Pro.",
+  importLimit: `This import goes past the free journal’s ${FREE_ENTRY_LIMIT} entries.`,
+  importRecords:
+    "This import has bottles or collections, which are part of Palatebook Pro.",
   export: "Export is part of Palatebook Pro.",
 };
 

@@ -49,11 +49,13 @@ export function compareNames(
 const MAX_SHORT_NAME_LENGTH = 40;
 
 /** A long name loses its middle, because similar names differ at either end. */
-export function shortenName(name: string): string {
+export function shortenName(
+  name: string,
+  maxLength = MAX_SHORT_NAME_LENGTH,
+): string {
   const characters = Array.from(name);
-  const excessLength = characters.length - MAX_SHORT_NAME_LENGTH;
-  if (excessLength > 0)
-    characters.splice(MAX_SHORT_NAME_LENGTH / 2, excessLength + 1, "…");
+  const excessLength = characters.length - maxLength;
+  if (excessLength > 0) characters.splice(maxLength / 2, excessLength + 1, "…");
   return characters.join("");
 }
 

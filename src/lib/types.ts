@@ -71,3 +71,10 @@ export type Settings = {
   /** The category of the last entry created, preselected for the next one. */
   lastCategory: EntryCategory;
 };
+
+/** The records that an export contains and an import adds to. */
+export type JournalRecords = {
+  entries: readonly Entry[];
+  bottles: Bottle[];
+  collections: Collection[];
+};

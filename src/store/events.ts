@@ -1,7 +1,7 @@
 import { createAction } from "@reduxjs/toolkit";
 import type { EntryPage } from "@/db/entry-repository";
 import type { StoredJournal } from "@/db/journal-repository";
-import type { Entry, Settings } from "@/lib/types";
+import type { Entry, JournalRecords, Settings } from "@/lib/types";
 
 // Each action reports one committed transaction that concerns several slices.
 
@@ -21,6 +21,8 @@ export const examplesAdded = createAction<{
   settings: Settings;
 }>("examplesAdded");
 export const examplesRemoved = createAction<string[]>("examplesRemoved");
+/** After an import or its Undo. */
+export const recordsReplaced = createAction<JournalRecords>("recordsReplaced");
 export const bottleDeleted = createAction<string>("bottleDeleted");
 export const allDataDeleted = createAction<{ settings: Settings }>(
   "allDataDeleted",

@@ -5,6 +5,7 @@ import { collectionsSlice } from "@/store/collections/collections-slice";
 import { draftsSlice } from "@/store/drafts/drafts-slice";
 import { entriesReducer } from "@/store/entries/entries-slice";
 import { filtersSlice } from "@/store/filters/filters-slice";
+import { importSlice } from "@/store/import/import-slice";
 import { journalSlice } from "@/store/journal/journal-slice";
 import { settingsSlice } from "@/store/settings/settings-slice";
 
@@ -17,6 +18,7 @@ export const rootReducer = combineSlices(
   clockSlice,
   filtersSlice,
   journalSlice,
+  importSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

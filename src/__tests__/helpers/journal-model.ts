@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 import { omit } from "es-toolkit/object";
+import { EMPTY_DRINK } from "@/lib/drink/drink-fields";
 import {
   changeBottleQuantity,
   deleteBottle,
@@ -16,9 +17,12 @@ import {
 } from "@/store/entitlement/entitlement-thunks";
 import { deleteEntry, saveEntry } from "@/store/entries/entry-thunks";
 import { loadExamples, removeExamples } from "@/store/entries/example-thunks";
+import { undoImport } from "@/store/import/import-thunks";
+import { selectJournalRecords } from "@/store/journal/journal-selectors";
 import { deleteAllData } from "@/store/journal/journal-thunks";
 import { recordSearch } from "@/store/settings/settings-thunks";
 import { createBottleValues, createId } from "./factories";
+import { createFile, importFiles } from "./import-helpers";
 import { createEntryInput } from "./model-inputs";
 
 /** The journal's rules in plain maps, independent of the store and of SQL. */
@@ -144,6 +148,54 @@ export function listCommands(model, app, pickItem) {
     };
   }
 
+  function createImportCommand(undoes) {
+    // The producer is unique, so that no row is already in the journal.
+    const producer = createId();
+    const expectedContent = {
+      ...EMPTY_DRINK,
+      name: "Stout",
+      producer,
+      category: "beer",
+      palate: 8,
+      notes: "Rated 3.9 of 5",
+      tastedOn: "2026-02-21",
+      flightCategory: null,
+      flightItems: [],
+      flavors: [],
+      tags: [],
+      occasion: null,
+      location: null,
+      bottleId: null,
+    };
+    let importedIds = [];
+    return {
+      weight: 8,
+      async thunk(dispatch) {
+        const { plan, result } = await importFiles(app, [
+          createFile(
+            `Beer;Brewery;Date;Stars${`\nStout;${producer};21.02.2026;3,9`.repeat(2)}`,
+          ),
+        ]);
+        // After an injected failure in Undo, the import stays.
+        const isUndone =
+          undoes &&
+          result.ok &&
+          (
+            await dispatch(
+              undoImport(plan, selectJournalRecords(app.getState())),
+            )
+          ).ok;
+        importedIds = isUndone ? [] : [plan.entries[0].id, plan.entries[1].id];
+        return result;
+      },
+      isAllowed: isPro || model.ownEntries.size + 2 <= 25,
+      updateModel: () =>
+        importedIds.forEach((id) =>
+          model.ownEntries.set(id, { ...expectedContent }),
+        ),
+    };
+  }
+
   return {
     createEntry: createSaveCommand(createId(), 90),
     editEntry: createSaveCommand(entryId, 40),
@@ -250,6 +302,8 @@ export function listCommands(model, app, pickItem) {
       isAllowed: isPro,
       updateModel: () => model.collections.delete(collectionId),
     },
+    importFile: createImportCommand(false),
+    importAndUndo: createImportCommand(true),
     recordSearch: { weight: 5, thunk: recordSearch(name) },
     purchase: {
       weight: 10,

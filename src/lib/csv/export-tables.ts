@@ -4,14 +4,14 @@ import {
   SCORE_DIMENSIONS,
   SCORE_NOTE_FIELDS,
 } from "@/lib/scores";
-import type { Bottle, Collection, Entry, FlightItem } from "@/lib/types";
+import type {
+  Bottle,
+  Collection,
+  Entry,
+  FlightItem,
+  JournalRecords,
+} from "@/lib/types";
 import { encodeCsv, type CsvColumns, type CsvValue } from "./csv-writer";
-
-type ExportedJournal = {
-  entries: readonly Entry[];
-  bottles: Bottle[];
-  collections: Collection[];
-};
 
 /** Requires a column for every field of Row, so tsc rejects an export that omits one. */
 type CompleteColumns<Row> = CsvColumns<Row> &
@@ -105,7 +105,7 @@ export const BOTTLE_COLUMNS = createFieldColumns([
 
 /** The three files of an export, the entries first. */
 export function createExportTables(
-  { entries, bottles, collections }: ExportedJournal,
+  { entries, bottles, collections }: JournalRecords,
   exportDate: string,
 ) {
   function createTable<Row>(

@@ -5,7 +5,7 @@ import type { Bottle } from "@/lib/types";
 import {
   calendarDateSchema,
   createNameSchema,
-  createYearSchema,
+  getYearSchema,
   notesSchema,
   optionalLineSchema,
 } from "./fields";
@@ -13,6 +13,11 @@ import {
 const MAX_QUANTITY = 999;
 
 const QUANTITY_MESSAGE = `Enter a whole number from 0 to ${MAX_QUANTITY}.`;
+
+export const quantitySchema = z
+  .int(QUANTITY_MESSAGE)
+  .min(0, QUANTITY_MESSAGE)
+  .max(MAX_QUANTITY, QUANTITY_MESSAGE);
 
 /** What the user decides about a bottle, in the editor or in an imported file. */
 export type BottleContent = Omit<Bottle, "id" | "createdAt">;
@@ -25,11 +30,8 @@ export function createBottleContentSchema(currentTime: Date) {
     category: z.enum(DRINK_CATEGORIES, "Choose a category."),
     name: createNameSchema(),
     producer: optionalLineSchema,
-    vintage: createYearSchema(currentTime),
-    quantity: z
-      .int(QUANTITY_MESSAGE)
-      .min(0, QUANTITY_MESSAGE)
-      .max(MAX_QUANTITY, QUANTITY_MESSAGE),
+    vintage: getYearSchema(currentTime),
+    quantity: quantitySchema,
     location: optionalLineSchema,
     acquiredOn: calendarDateSchema.nullable(),
     notes: notesSchema,

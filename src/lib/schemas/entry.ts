@@ -7,7 +7,7 @@ import {
   abvSchema,
   calendarDateSchema,
   createNameSchema,
-  createYearSchema,
+  getYearSchema,
   lineSchema,
   notesSchema,
   optionalLineSchema,
@@ -36,7 +36,7 @@ function createDrinkShape(currentTime: Date) {
   return {
     name: createNameSchema(),
     producer: optionalLineSchema,
-    year: createYearSchema(currentTime),
+    year: getYearSchema(currentTime),
     nose: scoreSchema,
     noseNote: notesSchema,
     palate: scoreSchema,

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { memoizeByYear } from "@/lib/memoize";
 import { MAX_SCORE, SCORE_STEP } from "@/lib/scores";
 import {
   countCodePoints,
@@ -7,8 +8,8 @@ import {
   normalizeText,
 } from "@/lib/text";
 
-const MAX_LINE_LENGTH = 120;
-export const MAX_NOTES_LENGTH = 10_000;
+export const MAX_LINE_LENGTH = 120;
+const MAX_NOTES_LENGTH = 10_000;
 const MIN_YEAR = 1800;
 
 function createTextSchema(
@@ -43,7 +44,7 @@ export function createNameSchema(maxLength = MAX_LINE_LENGTH) {
   );
 }
 
-export function createYearSchema(currentTime: Date) {
+export const getYearSchema = memoizeByYear((currentTime) => {
   const maxYear = currentTime.getFullYear() + 1;
   return z
     .number("Enter a four-digit year, like 2012.")
@@ -52,7 +53,7 @@ export function createYearSchema(currentTime: Date) {
       `Enter a year from ${MIN_YEAR} to ${maxYear}.`,
     )
     .nullable();
-}
+});
 
 const ABV_MESSAGE = "Enter an ABV from 0 to 100, with up to two decimals.";
 

@@ -1,11 +1,17 @@
 import {
   createEntityAdapter,
   createSlice,
+  isAnyOf,
   type PayloadAction,
 } from "@reduxjs/toolkit";
 import { compareBottles } from "@/lib/ordering";
 import type { Bottle } from "@/lib/types";
-import { allDataDeleted, bottleDeleted, journalLoaded } from "@/store/events";
+import {
+  allDataDeleted,
+  bottleDeleted,
+  journalLoaded,
+  recordsReplaced,
+} from "@/store/events";
 import { findEntity } from "@/store/find-entity";
 
 const adapter = createEntityAdapter<Bottle>({ sortComparer: compareBottles });
@@ -21,13 +27,15 @@ export const bottlesSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(journalLoaded, (state, { payload }) =>
-        adapter.setAll(state, payload.bottles),
-      )
+
       .addCase(bottleDeleted, (state, { payload }) =>
         adapter.removeOne(state, payload),
       )
-      .addCase(allDataDeleted, (state) => adapter.removeAll(state)),
+      .addCase(allDataDeleted, (state) => adapter.removeAll(state))
+      .addMatcher(
+        isAnyOf(journalLoaded, recordsReplaced),
+        (state, { payload }) => adapter.setAll(state, payload.bottles),
+      ),
   selectors: {
     selectBottles: adapter.getSelectors().selectAll,
     selectBottleById: findEntity<Bottle>,

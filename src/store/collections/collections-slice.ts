@@ -13,6 +13,7 @@ import {
   entryDeleted,
   examplesRemoved,
   journalLoaded,
+  recordsReplaced,
 } from "@/store/events";
 import { findEntity } from "@/store/find-entity";
 
@@ -29,10 +30,12 @@ export const collectionsSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(journalLoaded, (state, { payload }) =>
-        adapter.setAll(state, payload.collections),
-      )
+
       .addCase(allDataDeleted, (state) => adapter.removeAll(state))
+      .addMatcher(
+        isAnyOf(journalLoaded, recordsReplaced),
+        (state, { payload }) => adapter.setAll(state, payload.collections),
+      )
       .addMatcher(
         isAnyOf(entryDeleted, examplesRemoved),
         (state, { payload }) => {

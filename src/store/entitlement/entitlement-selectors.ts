@@ -4,8 +4,10 @@ import {
   getElapsedMs,
   getProStatus,
   UNCONFIRMED_SUBSCRIPTION_MESSAGE,
+  type PaywallReason,
   type ProStatus,
 } from "@/lib/entitlement";
+import { hasProRecords, type CsvImportPlan } from "@/lib/import/import-plan";
 import { selectOwnEntryCount } from "@/store/entries/entry-selectors";
 import type { RootState } from "@/store/root-reducer";
 
@@ -36,4 +38,18 @@ export function selectSubscriptionNotice(state: RootState): string | undefined {
     LAPSE_NOTICE_DURATION_MS
     ? "Pro has ended. Everything you saved is still here."
     : undefined;
+}
+
+export function selectFreeEntryCount(state: RootState): number {
+  return Math.max(0, FREE_ENTRY_LIMIT - selectOwnEntryCount(state));
+}
+
+/** Why plan needs Pro; undefined when the user can store it. */
+export function selectImportPaywallReason(
+  state: RootState,
+  plan: CsvImportPlan,
+): PaywallReason | undefined {
+  if (selectIsPro(state)) return undefined;
+  if (plan.entries.length > selectFreeEntryCount(state)) return "importLimit";
+  return hasProRecords(plan) ? "importRecords" : undefined;
 }

@@ -9,6 +9,7 @@ import {
   examplesAdded,
   examplesRemoved,
   journalLoaded,
+  recordsReplaced,
   remainingEntriesLoaded,
 } from "@/store/events";
 
@@ -30,7 +31,8 @@ export function entriesReducer(
   entries: EntriesState = [],
   action: UnknownAction,
 ): EntriesState {
-  if (journalLoaded.match(action)) return action.payload.entries;
+  if (journalLoaded.match(action) || recordsReplaced.match(action))
+    return action.payload.entries;
   if (remainingEntriesLoaded.match(action))
     return entries.concat(action.payload.entries);
   if (entrySaved.match(action))

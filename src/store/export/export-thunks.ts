@@ -1,8 +1,7 @@
 import { throwStorageError } from "@/db/storage-error";
 import { createExportTables } from "@/lib/csv/export-tables";
 import { toCalendarDate } from "@/lib/dates";
-import { selectBottles } from "@/store/bottles/bottles-slice";
-import { selectCollections } from "@/store/collections/collections-slice";
+import { selectJournalRecords } from "@/store/journal/journal-selectors";
 import type { AppThunk } from "@/store/thunk-context";
 import { createProWrite } from "@/store/write-path";
 import { toWriteFailure, type WriteFailure } from "@/store/write-result";
@@ -24,15 +23,8 @@ export function exportJournal(
     // An empty write waits for the whole journal and for earlier writes, and checks Pro.
     const result = await dispatch(createProWrite("export", async () => null));
     if (!result.ok) return result;
-    const state = getState();
-
-    const journal = {
-      entries: state.entries,
-      bottles: selectBottles(state),
-      collections: selectCollections(state),
-    };
     const tables = createExportTables(
-      journal,
+      selectJournalRecords(getState()),
       toCalendarDate(getCurrentTime()),
     );
     const totalRowCount = tables.reduce(

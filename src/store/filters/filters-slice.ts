@@ -1,7 +1,7 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isAnyOf, type PayloadAction } from "@reduxjs/toolkit";
 import type { ListFilters, ListOrder } from "@/lib/search/list-rows";
 import { collectionDeleted } from "@/store/collections/collections-slice";
-import { allDataDeleted, entrySaved } from "@/store/events";
+import { allDataDeleted, entrySaved, recordsReplaced } from "@/store/events";
 
 const initialState: { values: ListFilters; order: ListOrder } = {
   values: {},
@@ -40,7 +40,7 @@ export const filtersSlice = createSlice({
         if (state.values.collectionId === payload)
           delete state.values.collectionId;
       })
-      .addCase(allDataDeleted, () => initialState),
+      .addMatcher(isAnyOf(allDataDeleted, recordsReplaced), () => initialState),
   selectors: {
     selectFilterState: (state) => state,
     selectFilters: ({ values }) => values,

@@ -1,0 +1,88 @@
+import type { z } from "zod";
+import { processInBatches } from "@/lib/batches";
+import { getOrCreate } from "@/lib/memoize";
+import { createBottleContentSchema } from "@/lib/schemas/bottle";
+import { createEntryContentSchema } from "@/lib/schemas/entry";
+import type { JournalRecords } from "@/lib/types";
+import { createEmptyPlan, type ImportNotice } from "./import-plan";
+
+const BATCH_SIZE = 500;
+
+export type PlanOptions = {
+  journal: JournalRecords;
+  currentTime: Date;
+  createId: () => string;
+  /** Adds an export's links and memberships to entries that are already in the journal. */
+  addsMissingRelations: boolean;
+  /** Receives the row count of each processed batch. Planning stops if it throws. */
+  onBatch: (rowCount: number) => void;
+};
+
+export type RowReference = { fileName: string; rowNumber: number };
+
+/** The plan under construction, and the operations that every kind of table shares. */
+export function createPlanBuilder(options: PlanOptions) {
+  const plan = createEmptyPlan(options.journal);
+  const noticesByKey = new Map<string, ImportNotice>();
+
+  function getNotice(
+    listName: "omissions" | "adjustments",
+    fileName: string,
+    reason: string,
+  ) {
+    return getOrCreate(noticesByKey, `${fileName}\n${reason}`, () => {
+      const notice = { fileName, reason, rowNumbers: [], columnNames: [] };
+      plan[listName].push(notice);
+      return notice;
+    });
+  }
+
+  function omitRow(
+    { fileName, rowNumber }: RowReference,
+    reason: string,
+  ): undefined {
+    getNotice("omissions", fileName, reason).rowNumbers.push(rowNumber);
+  }
+
+  return {
+    ...options,
+    plan,
+    entrySchema: createEntryContentSchema(options.currentTime),
+    bottleSchema: createBottleContentSchema(options.currentTime),
+    omitRow,
+    omitColumn: (fileName: string, header: string, reason: string) =>
+      void getNotice("omissions", fileName, reason).columnNames.push(header),
+    adjustRow: ({ fileName, rowNumber }: RowReference, reason: string) =>
+      void getNotice("adjustments", fileName, reason).rowNumbers.push(
+        rowNumber,
+      ),
+    /** The output of schema; undefined after leaving the row out with the first issue as the reason. */
+    validateRow<Output>(
+      row: RowReference,
+      schema: z.ZodType<Output>,
+      input: unknown,
+    ): Output | undefined {
+      const { data, error } = schema.safeParse(input);
+      const [issue] = error?.issues ?? [];
+      // Only the first sentence, so that rows with the same fault share one notice.
+      return issue
+        ? omitRow(
+            row,
+            `${String(issue.path.at(-1) ?? "Value")}: ${issue.message.split(/\.(?: |$)/)[0]}`,
+          )
+        : data;
+    },
+    forEachRow<Row>(
+      rows: Row[],
+      processRow: (row: Row, rowIndex: number) => void,
+    ): Promise<void> {
+      let rowIndex = 0;
+      return processInBatches(rows, BATCH_SIZE, (batch) => {
+        for (const row of batch) processRow(row, rowIndex++);
+        options.onBatch(batch.length);
+      });
+    },
+  };
+}
+
+export type PlanBuilder = ReturnType<typeof createPlanBuilder>;
