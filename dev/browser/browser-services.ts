@@ -1,5 +1,6 @@
 import { getErrorMessage } from "@/lib/errors";
 import type { AppServices } from "@/services/app-services";
+import { pickBrowserFiles } from "./browser-file-picker";
 import { createBrowserFileSharing } from "./browser-file-sharing";
 
 /** A browser lets only one tab hold the database file. */
@@ -39,6 +40,7 @@ export function createBrowserServices(
     ...deviceServices,
     openDatabase: createDatabaseOpener(deviceServices),
     fileSharing: createBrowserFileSharing(),
+    pickFiles: pickBrowserFiles,
     shareText: async (text) => window.alert(text),
     applyColorScheme(colorScheme) {
       document.documentElement.style.colorScheme =

@@ -181,6 +181,20 @@ export class AppDriver {
     await this.tapDialogButton("Create");
   }
 
+  async chooseImportFile(...contents: string[]) {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent("filechooser"),
+      this.tapButton(/^Import CSV/),
+    ]);
+    await fileChooser.setFiles(
+      contents.map((content, index) => ({
+        name: `tastings-${index + 1}.csv`,
+        mimeType: "text/csv",
+        buffer: Buffer.from(content),
+      })),
+    );
+  }
+
   async tapDevPanelButtons(...names: string[]) {
     for (const name of ["Dev panel", ...names, "Dev panel"])
       await this.getButton(name).tap();

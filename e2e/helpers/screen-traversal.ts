@@ -179,6 +179,31 @@ async function traverseCapture(
   await app.tapButton("Sort: Highest");
 }
 
+async function traverseImport(app: AppDriver, visitScreen: ScreenVisitor) {
+  await app.chooseImportFile(
+    [
+      "Name,Maker,Date,Rating,Average rating",
+      "Harbor Mild,Saltwick Ferry,03/04/2026,3.9,3.4",
+      "Night Porter,Saltwick Ferry,,4.5,3.8",
+      ",,05/06/2026,4,",
+    ].join("\n"),
+  );
+  await expect(app.getButton("Day first")).toBeVisible();
+  await visitScreen("import-questions");
+  for (const name of ["Beer", "Day first"]) await app.tapButton(name);
+  await app.getHeading("Left out").scrollIntoViewIfNeeded();
+  await visitScreen("import-preview");
+  await app.tapButton(/^Columns/);
+  await visitScreen("import-columns");
+  await app.tapButton(/^Maker/);
+  await visitScreen("import-column-picker");
+  await app.tapButton("Close");
+  await app.tapButton("Import 2 tastings");
+  await expect(app.getButton("Undo")).toBeVisible();
+  await visitScreen("import-result");
+  await app.tapButton("Done");
+}
+
 async function traverseOtherScreens(
   app: AppDriver,
   visitScreen: ScreenVisitor,
@@ -218,6 +243,8 @@ async function traverseOtherScreens(
     await visitScreen(screenName);
     await app.tapButton(closeButtonName);
   }
+
+  await traverseImport(app, visitScreen);
 
   await app.tapDevPanelButtons("Lapse subscription", "unreachable");
   await app.openTab("Cellar");

@@ -46,6 +46,7 @@ export default function RootLayout() {
           <Stack.Screen name="bottles/[id]/edit" />
           <Stack.Screen name="collections/index" />
           <Stack.Screen name="collections/[id]" />
+          <Stack.Screen name="import" />
           <Stack.Screen name="paywall" />
           <Stack.Screen name="terms" />
           <Stack.Screen name="privacy" />

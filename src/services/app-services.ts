@@ -1,3 +1,4 @@
+import type { PickedFile } from "@/lib/import/decode-file";
 import type { SqlConnection } from "@/lib/sql-connection";
 import type { ColorSchemeSetting } from "@/lib/types";
 import type { BillingService } from "@/services/billing/billing-service";
@@ -10,6 +11,8 @@ export type AppServices = {
   openDatabase(): Promise<SqlConnection>;
   billing: BillingService;
   fileSharing: FileSharingService;
+  /** Resolves with no files when the user cancels. A file above maxByteCount is not read. */
+  pickFiles(maxByteCount: number): Promise<PickedFile[]>;
   /** Resolves whether the user shares text or dismisses the sheet. */
   shareText(text: string): Promise<unknown>;
   screenReader: ScreenReaderService;

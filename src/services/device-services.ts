@@ -4,6 +4,7 @@ import { Appearance, Share } from "react-native";
 import { createBillingService } from "@/services/billing/create-billing-service";
 import { getDeviceBillingDependencies } from "@/services/billing/device-billing";
 import type { AppServices } from "./app-services";
+import { pickDeviceFiles } from "./device-file-picker";
 import { deviceFileSharing } from "./device-file-sharing";
 import { playDeviceHaptic } from "./haptics";
 import { deviceScreenReader } from "./screen-reader";
@@ -15,6 +16,7 @@ export function createDeviceServices(): AppServices {
       openDatabaseAsync("palatebook.db", { useNewConnection: true }),
     billing: createBillingService(getDeviceBillingDependencies()),
     fileSharing: deviceFileSharing,
+    pickFiles: pickDeviceFiles,
     shareText: (message) => Share.share({ message }),
     screenReader: deviceScreenReader,
     applyColorScheme: (colorScheme) =>

@@ -31,6 +31,7 @@ export async function createTestEnvironment({
     sharedFileNames: [],
     openedUrls: [],
     sharedTexts: [],
+    pickedFiles: [],
     hapticNames: [],
     reportedErrors: [],
   };
@@ -52,6 +53,7 @@ export async function createTestEnvironment({
       shareFile: async (fileName) => void device.sharedFileNames.push(fileName),
       deleteFiles: async () => device.files.clear(),
     },
+    pickFiles: async () => device.pickedFiles,
     shareText: async (text) => void device.sharedTexts.push(text),
     screenReader: deviceScreenReader,
     applyColorScheme: (colorScheme) => void (device.colorScheme = colorScheme),

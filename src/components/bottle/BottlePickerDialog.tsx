@@ -1,6 +1,5 @@
 import { FilteredOptionDialog } from "@/components/layout/FilteredOptionDialog";
-import { filterBottles, formatQuantity, summarizeBottles } from "@/lib/bottles";
-import { joinParts } from "@/lib/text";
+import { describeStock, filterBottles, summarizeBottles } from "@/lib/bottles";
 import type { Bottle } from "@/lib/types";
 
 type BottlePickerDialogProps = {
@@ -26,12 +25,7 @@ export function BottlePickerDialog({
         filterBottles(bottles, query).map((bottle) => ({
           ...bottle,
           title: bottle.name,
-          description: joinParts([
-            bottle.producer,
-            bottle.vintage,
-            formatQuantity(bottle.quantity),
-            bottle.location,
-          ]),
+          description: describeStock(bottle),
           isChecked: bottle.id === selectedId,
         }))
       }

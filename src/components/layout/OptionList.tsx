@@ -20,6 +20,22 @@ export type OptionListProps<Item> = {
   onSelect: (option: Item) => void;
 };
 
+type OptionRowProps = Omit<ListOption, "id"> & {
+  role: keyof typeof ICONS;
+  onPress: () => void;
+};
+
+export function OptionRow({ role, isChecked, ...props }: OptionRowProps) {
+  return (
+    <LabeledRow
+      role={role}
+      aria-checked={isChecked}
+      icon={ICONS[role][isChecked ? "checked" : "unchecked"]}
+      {...props}
+    />
+  );
+}
+
 /** The scrolling body of a picker dialog. */
 export function OptionList<Item extends ListOption>({
   role,
@@ -32,10 +48,9 @@ export function OptionList<Item extends ListOption>({
       keyboardShouldPersistTaps="handled"
       style={styles.list}
       renderItem={({ item }) => (
-        <LabeledRow
+        <OptionRow
           role={role}
-          aria-checked={item.isChecked}
-          icon={ICONS[role][item.isChecked ? "checked" : "unchecked"]}
+          isChecked={item.isChecked}
           title={item.title}
           description={item.description}
           onPress={() => onSelect(item)}

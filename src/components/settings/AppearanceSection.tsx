@@ -1,4 +1,4 @@
-import { ChoiceChips } from "@/components/ui/ChoiceChips";
+import { ChoiceChips, listChoices } from "@/components/ui/ChoiceChips";
 import { SectionCard } from "@/components/ui/SectionCard";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
@@ -6,11 +6,11 @@ import type { ColorSchemeSetting } from "@/lib/types";
 import { selectColorScheme } from "@/store/settings/settings-slice";
 import { saveSettings } from "@/store/settings/settings-thunks";
 
-const CHOICES: { value: ColorSchemeSetting; label: string }[] = [
-  { value: "system", label: "System" },
-  { value: "light", label: "Light" },
-  { value: "dark", label: "Dark" },
-];
+const CHOICES = listChoices<ColorSchemeSetting>({
+  system: "System",
+  light: "Light",
+  dark: "Dark",
+});
 
 export function AppearanceSection() {
   const setting = useAppSelector(selectColorScheme);

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { LabeledRow } from "@/components/ui/LabeledRow";
 import { SectionCard } from "@/components/ui/SectionCard";
+import { useFilePicker } from "@/hooks/import/use-file-picker";
 import { useAppSelector } from "@/hooks/use-store";
 import { useWrite } from "@/hooks/use-write";
 import { selectHasExamples } from "@/store/entries/entry-selectors";
@@ -25,6 +26,7 @@ const EXAMPLE_ACTIONS = {
 
 export function DataSection() {
   const hasExamples = useAppSelector(selectHasExamples);
+  const chooseFiles = useFilePicker();
   const runWrite = useWrite();
 
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
@@ -33,6 +35,12 @@ export function DataSection() {
   return (
     <SectionCard title="Your data" isList>
       <ExportRow />
+      <LabeledRow
+        icon="tray-arrow-down"
+        title="Import CSV"
+        description="From an export, another app or a spreadsheet"
+        onPress={chooseFiles}
+      />
       <LabeledRow
         icon={exampleAction.icon}
         title={exampleAction.title}

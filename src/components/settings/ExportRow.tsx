@@ -1,10 +1,11 @@
 import { View } from "react-native";
-import { ProgressBar } from "react-native-paper";
 import { AppDialog } from "@/components/layout/AppDialog";
 import { DialogButtons } from "@/components/layout/DialogButtons";
+import { DialogMessage } from "@/components/layout/DialogMessage";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText, MutedText } from "@/components/ui/AppText";
 import { LabeledRow } from "@/components/ui/LabeledRow";
+import { ProgressLine } from "@/components/ui/ProgressLine";
 import { useExport } from "@/hooks/export/use-export";
 import { useAppSelector } from "@/hooks/use-store";
 import { formatCount } from "@/lib/text";
@@ -26,15 +27,8 @@ export function ExportRow() {
         onPress={startExport}
       />
       {state.status === "writing" && (
-        <AppDialog title="Exporting…">
-          <View>
-            <ProgressBar
-              aria-label="Export progress"
-              animatedValue={state.progress}
-              progress={state.progress}
-            />
-          </View>
-          <MutedText>{Math.round(state.progress * 100)}%</MutedText>
+        <AppDialog title="Export CSV">
+          <ProgressLine label="Exporting" fraction={state.progress} />
         </AppDialog>
       )}
       {state.status === "written" && (
@@ -56,6 +50,7 @@ export function ExportRow() {
               </AppButton>
             </View>
           ))}
+          <DialogMessage text="Text that starts like a formula gets a leading ' so that a spreadsheet does not run it; Import removes it again." />
           <DialogButtons>
             <AppButton onPress={closeExport}>Done</AppButton>
           </DialogButtons>

@@ -34,3 +34,11 @@ export function ChoiceChips<Value>({
     </View>
   );
 }
+
+/** The choices for values, or for every key of labels. */
+export function listChoices<Value extends string>(
+  labels: Record<Value, string>,
+  values: readonly Value[] = Object.keys(labels) as Value[],
+) {
+  return values.map((value) => ({ value, label: labels[value] }));
+}

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { layout } from "@/styles/layout";
@@ -12,6 +13,7 @@ type EmptyListViewProps = {
   message: string;
   action?: { label: string; onPress: () => void };
   isError?: boolean;
+  children?: ReactNode;
 };
 
 export function EmptyListView({
@@ -20,6 +22,7 @@ export function EmptyListView({
   message,
   action,
   isError,
+  children,
 }: EmptyListViewProps) {
   const { colors } = useThemeTokens();
   return (
@@ -47,6 +50,7 @@ export function EmptyListView({
           {action.label}
         </AppButton>
       )}
+      {children}
     </View>
   );
 }
