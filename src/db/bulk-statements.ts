@@ -18,8 +18,10 @@ export async function insertRows<Table extends keyof Tables>(
     const rowsJson = JSON.stringify(
       batch.map((row) => columns.map((column) => row[column])),
     );
-    await sql`insert into ${sql.table(table)} (${sql.join(columns.map(sql.ref))})
-      select ${sql.raw(columns.map((_, index) => `value ->> ${index}`).join(", "))} from json_each(${rowsJson})`.execute(
+    // Materializing each row as jsonb parses it once, instead of once per column.
+    await sql`with batch as materialized (select jsonb(value) as fields from json_each(${rowsJson}))
+      insert into ${sql.table(table)} (${sql.join(columns.map(sql.ref))})
+      select ${sql.raw(columns.map((_, index) => `fields ->> '$[${index}]'`).join(", "))} from batch`.execute(
       database,
     );
   }

@@ -4,7 +4,7 @@ import { normalizeText } from "./text";
 
 /** NFKC converts the full-width digits of a Japanese or Chinese keyboard. */
 export function normalizeNumberText(text: string): string {
-  return normalizeText(text).normalize("NFKC");
+  return /^[\d.]*$/.test(text) ? text : normalizeText(text).normalize("NFKC");
 }
 
 export function parseYear(text: string): number | null {

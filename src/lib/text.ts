@@ -1,18 +1,26 @@
+// Text of line feeds and visible Latin characters is already normalized; normalize() crosses JNI on Android.
+const COMPLEX_CHARACTER_PATTERN = /[^\n -~\u00c0-\u024f\u2010-\u2027]/;
 const INVISIBLE_TEXT_PATTERN =
   /^[\s\p{Cc}\p{Cf}\u034f\u115f\u1160\u2800\u3164\uffa0\ufe00-\ufe0f]*$/u;
 /** SQLite truncates at NUL and replaces lone surrogates, so neither is stored. Invisible text becomes empty. */
 export function normalizeText(text: string): string {
+  if (text === "" || !COMPLEX_CHARACTER_PATTERN.test(text)) return text.trim();
   if (INVISIBLE_TEXT_PATTERN.test(text)) return "";
   return text.replaceAll("\0", "").toWellFormed().normalize("NFC").trim();
 }
 
 /** normalizeText for single-line fields: each run of whitespace becomes one space. */
 export function normalizeLine(text: string): string {
-  return normalizeText(text).replace(/\s+/g, " ");
+  return normalizeText(text).replace(/\s{2,}|[^\S ]/g, " ");
 }
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
+}
+
+/** Counts code points, and only when the code units alone do not decide. */
+export function exceedsLength(text: string, maxLength: number): boolean {
+  return text.length > maxLength && countCodePoints(text) > maxLength;
 }
 
 const numberFormat = new Intl.NumberFormat("en-US");

@@ -1,4 +1,4 @@
-import { countCodePoints, normalizeLine } from "./text";
+import { exceedsLength, normalizeLine, normalizeText } from "./text";
 
 const MAX_WORD_LENGTH = 30;
 const MAX_WORD_COUNT = 20;
@@ -15,7 +15,7 @@ export function countWordSeparators(text: string): number {
 }
 
 function findWordError(word: string, words: string[], field: WordField) {
-  if (countCodePoints(word) > MAX_WORD_LENGTH) {
+  if (exceedsLength(word, MAX_WORD_LENGTH)) {
     return `Keep ${field} to ${MAX_WORD_LENGTH} characters each. Separate them with commas.`;
   }
   if (words.length >= MAX_WORD_COUNT) {
@@ -32,13 +32,10 @@ export function commitPendingWords(
   value: WordListValue,
   field: WordField,
 ): { value: WordListValue; error: string | undefined } {
-  const candidates = [...value.words, value.pendingText]
-    .flatMap((text) =>
-      normalizeLine(text.replaceAll("\n", ",").toLowerCase()).split(
-        SEPARATOR_PATTERN,
-      ),
-    )
-    .map((word) => word.trim())
+  const text = [...value.words, value.pendingText].join(",");
+  const candidates = normalizeLine(text.replaceAll("\n", ",").toLowerCase())
+    .split(SEPARATOR_PATTERN)
+    .map(normalizeText)
     .filter(Boolean);
   const words: string[] = [];
   const rejectedWords: string[] = [];

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentType, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { ScoreBadge } from "@/components/score/ScoreBadge";
 import { AppIcon } from "@/components/ui/AppIcon";
@@ -45,13 +45,22 @@ const describeRow = memoizeByObject((tasting: Tasting) => {
   };
 });
 
+export type FieldTextProps = {
+  tasting: Tasting;
+  field: "name" | "producer" | "year";
+};
+
+function PlainFieldText({ tasting, field }: FieldTextProps) {
+  return tasting[field];
+}
+
 type TastingRowProps = Pick<
   ListRowProps,
   "disabled" | "trailingActions" | "onPress"
 > & {
   tasting: Tasting;
   /** Replaces the plain text of a field. */
-  contents?: Partial<Record<"name" | "producer" | "year", ReactNode>>;
+  FieldText?: ComponentType<FieldTextProps>;
   labelSuffix?: string;
   /** Replaces the line of occasion and tags. */
   children?: ReactNode;
@@ -59,15 +68,20 @@ type TastingRowProps = Pick<
 
 export function TastingRow({
   tasting,
-  contents,
+  FieldText = PlainFieldText,
   labelSuffix = "",
   children,
   ...props
 }: TastingRowProps) {
   const { colors } = useThemeTokens();
   const today = useAppSelector(selectToday);
-  const { name, producer, year, entry } = tasting;
+  const { producer, year, entry } = tasting;
   const { category, flightLine, contextLine, label } = describeRow(tasting);
+  const nameText = (
+    <AppText variant="titleMedium" numberOfLines={2} style={styles.name}>
+      <FieldText tasting={tasting} field="name" />
+    </AppText>
+  );
 
   return (
     <ListRow
@@ -78,12 +92,14 @@ export function TastingRow({
     >
       <ScoreBadge score={tasting.score} />
       <View style={styles.lines}>
-        <View style={layout.row}>
-          <AppText variant="titleMedium" numberOfLines={2} style={styles.name}>
-            {contents?.name ?? name}
-          </AppText>
-          {entry.isExample && <TextBadge label="Example" isSmall />}
-        </View>
+        {entry.isExample ? (
+          <View style={styles.exampleLine}>
+            {nameText}
+            <TextBadge label="Example" isSmall />
+          </View>
+        ) : (
+          nameText
+        )}
         <View style={styles.producerLine}>
           <AppIcon
             name={CATEGORY_ICONS[category]}
@@ -91,11 +107,15 @@ export function TastingRow({
             color={colors.primary}
           />
           <MutedText numberOfLines={1} style={layout.shrink}>
-            {contents?.producer ?? producer ?? CATEGORY_LABELS[category]}
+            {producer === null ? (
+              CATEGORY_LABELS[category]
+            ) : (
+              <FieldText tasting={tasting} field="producer" />
+            )}
           </MutedText>
           {year !== null && (
             <MutedText style={styles.year}>
-              · {contents?.year ?? year}
+              · <FieldText tasting={tasting} field="year" />
             </MutedText>
           )}
           <MutedText variant="bodySmall" style={styles.date}>
@@ -118,7 +138,13 @@ export function TastingRow({
 
 const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
-  name: { flex: 1, lineHeight: 21 },
+  name: { flexShrink: 1, lineHeight: 21 },
+  exampleLine: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
   producerLine: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   year: { flexShrink: 0 },
   date: { flexShrink: 0, marginLeft: "auto", paddingLeft: SPACING.xs },

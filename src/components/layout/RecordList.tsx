@@ -54,7 +54,10 @@ export function RecordList<Item extends { id: string }>({
           index: revealedIndex,
           viewPosition: 0.5,
         });
-      else if (appliedKeyRef.current !== scrollResetKey)
+      else if (
+        appliedKeyRef.current !== scrollResetKey &&
+        listRef.current?.getAbsoluteLastScrollOffset()
+      )
         listRef.current?.scrollToTop({ animated: false });
       appliedKeyRef.current = scrollResetKey;
       appliedIdRef.current = revealedId;

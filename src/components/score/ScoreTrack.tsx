@@ -20,19 +20,18 @@ export function ScoreTrack({ score }: { score: Score }) {
   return (
     <View aria-hidden style={styles.container}>
       <View testID="unfilled-track" style={styles.unfilledTrack} />
-      {score !== null && (
-        <Slider
-          minimumValue={0}
-          maximumValue={MAX_SCORE}
-          step={SCORE_STEP}
-          value={score}
-          thumbSize={THUMB_SIZE}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor="transparent"
-          thumbTintColor={colors.primary}
-          style={styles.slider}
-        />
-      )}
+
+      <Slider
+        minimumValue={0}
+        maximumValue={MAX_SCORE}
+        step={SCORE_STEP}
+        value={score ?? 0}
+        thumbSize={THUMB_SIZE}
+        minimumTrackTintColor={colors.primary}
+        maximumTrackTintColor="transparent"
+        thumbTintColor={colors.primary}
+        style={[styles.slider, score === null && styles.hidden]}
+      />
     </View>
   );
 }
@@ -57,4 +56,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.outline,
   },
   slider: { marginHorizontal: -THUMB_INSET },
+  // Mounting it at the first tap would double that tap's time.
+  hidden: { opacity: 0 },
 }));

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { FilterChips } from "@/components/journal/FilterChips";
 import { ListOrderButton } from "@/components/journal/ListOrderButton";
@@ -14,10 +14,13 @@ import { recordSearch } from "@/store/settings/settings-thunks";
 import { SearchResults } from "./SearchResults";
 import { SearchShortcuts } from "./SearchShortcuts";
 
-export function SearchScreen() {
+function SearchContent() {
   const [query, setQuery] = useState("");
-  // The field shows each keystroke at once, and the results follow.
-  const deferredQuery = useDeferredValue(query);
+  // openResult reads the query from a ref, so that a keystroke does not change every row's props.
+  const queryRef = useRef(query);
+  useEffect(() => {
+    queryRef.current = query;
+  }, [query]);
   const hasFilters = useFocusedSelector(selectHasFilters);
   const runWrite = useWrite();
 
@@ -28,12 +31,12 @@ export function SearchScreen() {
   }
 
   function openResult(tasting: Tasting) {
-    submitQuery(deferredQuery);
+    submitQuery(queryRef.current);
     openTasting(tasting);
   }
 
   return (
-    <ScreenLayout isTab title="Search" actions={<ListOrderButton />}>
+    <>
       <SearchInput
         label="Search tastings"
         query={query}
@@ -41,15 +44,23 @@ export function SearchScreen() {
         onSubmit={() => submitQuery(query)}
       />
       <FilterChips />
-      {hasFilters || parseQuery(deferredQuery).length > 0 ? (
+      {hasFilters || parseQuery(query).length > 0 ? (
         <SearchResults
-          query={deferredQuery}
+          query={query}
           onOpen={openResult}
           onClearQuery={() => setQuery("")}
         />
       ) : (
         <SearchShortcuts onPickSearch={submitQuery} />
       )}
+    </>
+  );
+}
+
+export function SearchScreen() {
+  return (
+    <ScreenLayout isTab title="Search" actions={<ListOrderButton />}>
+      <SearchContent />
     </ScreenLayout>
   );
 }

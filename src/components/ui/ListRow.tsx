@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
+import { layout } from "@/styles/layout";
 import { SPACING } from "@/styles/tokens";
 import { AppPressable, type AppPressableProps } from "./AppPressable";
 
@@ -16,21 +17,26 @@ export function ListRow({
   ...props
 }: ListRowProps) {
   const styles = useStyles();
+  // Without actions the content is the whole row, which saves a view in every list row.
+  const style = [styles.content, trailingActions ? layout.fill : styles.row];
+  const content = onPress ? (
+    <AppPressable
+      onPress={onPress}
+      style={style}
+      pressedStyle={styles.pressed}
+      {...props}
+    >
+      {children}
+    </AppPressable>
+  ) : (
+    <View style={style}>{children}</View>
+  );
+  if (!trailingActions) return content;
+
   return (
     <View style={styles.row}>
-      {onPress ? (
-        <AppPressable
-          onPress={onPress}
-          style={styles.content}
-          pressedStyle={styles.pressed}
-          {...props}
-        >
-          {children}
-        </AppPressable>
-      ) : (
-        <View style={styles.content}>{children}</View>
-      )}
-      {trailingActions && <View style={styles.actions}>{trailingActions}</View>}
+      {content}
+      <View style={styles.actions}>{trailingActions}</View>
     </View>
   );
 }
@@ -43,7 +49,6 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.outlineVariant,
   },
   content: {
-    flex: 1,
     minHeight: 52,
     flexDirection: "row",
     alignItems: "center",

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { difference, uniq } from "es-toolkit/array";
 import { pick } from "es-toolkit/object";
 import { getBottleIdentity } from "@/lib/bottles";
 import type { DrinkCategory } from "@/lib/categories";
@@ -7,14 +7,18 @@ import type { Tasting } from "@/lib/drink/tasting";
 import type { DrinkValues } from "@/lib/form/drink-form";
 import {
   getDrinkKey,
-  getUsageTable,
+  listUsages,
   type HistoryIndex,
 } from "@/lib/history/history-index";
 import { memoizeByObject } from "@/lib/memoize";
 import type { Score } from "@/lib/scores";
 import type { Bottle } from "@/lib/types";
 import { findDrinkTastings, hasSameCategory } from "./drink-tastings";
-import { partitionMatches, takeRecentUsages } from "./match-words";
+import {
+  generateMatchGroups,
+  listMatches,
+  takeRecentUsages,
+} from "./match-words";
 import { foldWords, type Usage } from "./usage-table";
 
 const MAX_TASTING_COUNT = 5;
@@ -67,21 +71,16 @@ export function createBottleSuggestion(bottle: Bottle): DrinkSuggestion {
 
 /** Groups of matches for name, best first. The candidates that also match producer precede the others. */
 function rankMatches<Candidate extends { foldedWords: string }>(
-  candidates: Iterable<Candidate>,
+  candidates: Candidate[],
   name: string,
   producer: string,
-): Candidate[][] {
-  const groups = partitionMatches(candidates, name);
-  if (producer.trim() === "") return groups;
-  const producerGroups = groups.map((group) =>
-    partitionMatches(group, producer).flat(),
-  );
-  const producerMatches = new Set(producerGroups.flat());
+): Iterable<Candidate[]> {
+  if (producer.trim() === "") return generateMatchGroups(candidates, name);
+  const groups = [...generateMatchGroups(candidates, name)];
+  const producerGroups = groups.map((group) => listMatches(group, producer));
   return [
     ...producerGroups,
-    ...groups.map((group) =>
-      group.filter((candidate) => !producerMatches.has(candidate)),
-    ),
+    ...groups.map((group) => difference(group, producerGroups.flat())),
   ];
 }
 
@@ -92,7 +91,7 @@ export function suggestDrinks(
   { name, producer }: Pick<DrinkValues, "name" | "producer">,
 ): DrinkSuggestion[] {
   const usages = takeRecentUsages(
-    rankMatches(getUsageTable(index, "drink").values(), name, producer),
+    rankMatches(listUsages(index, "drink"), name, producer),
     MAX_TASTING_COUNT,
   );
   const stockedBottles = bottles
@@ -100,7 +99,7 @@ export function suggestDrinks(
     .map(createBottleCandidate);
   return [
     ...usages.flatMap(listDistinctDrinks).slice(0, MAX_TASTING_COUNT),
-    ...rankMatches(stockedBottles, name, producer)
+    ...[...rankMatches(stockedBottles, name, producer)]
       .flat()
       .slice(0, MAX_BOTTLE_COUNT)
       .map(({ bottle }) => ({

@@ -6,10 +6,10 @@ import {
   type Tasting,
 } from "@/lib/drink/tasting";
 import { foldText } from "@/lib/fold-text";
-import { getOrCreate } from "@/lib/memoize";
+import { getOrCreate, memoizeByObject } from "@/lib/memoize";
 import type { Entry } from "@/lib/types";
 import type { WordField } from "@/lib/word-list";
-import { updateUsageTable, type UsageTable } from "./usage-table";
+import { updateUsageTable, type Usage, type UsageTable } from "./usage-table";
 
 export type LineField = "producer" | "occasion" | "location";
 
@@ -30,6 +30,15 @@ export function getUsageTable(
   tableName: TableName,
 ): UsageTable {
   return index.tables[tableName] ?? new Map();
+}
+
+const listTableUsages = memoizeByObject((table: UsageTable) => [
+  ...table.values(),
+]);
+
+/** A cached array, which the caller must not change. */
+export function listUsages(index: HistoryIndex, tableName: TableName): Usage[] {
+  return listTableUsages(getUsageTable(index, tableName));
 }
 
 export function getDrinkKey({

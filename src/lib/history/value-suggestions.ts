@@ -2,12 +2,17 @@ import { uniq } from "es-toolkit/array";
 import type { DrinkCategory } from "@/lib/categories";
 import {
   getUsageTable,
+  listUsages,
   type HistoryIndex,
   type LineField,
 } from "@/lib/history/history-index";
 import { takeFirstSorted } from "@/lib/ordering";
 import type { WordField, WordListValue } from "@/lib/word-list";
-import { partitionMatches, takeRecentUsages } from "./match-words";
+import {
+  generateMatchGroups,
+  listMatches,
+  takeRecentUsages,
+} from "./match-words";
 import { compareFrequency, foldWords } from "./usage-table";
 import { getVocabulary } from "./vocabulary";
 
@@ -21,7 +26,7 @@ export function suggestFieldValues(
   query: string,
 ): string[] {
   return takeRecentUsages(
-    partitionMatches(getUsageTable(index, field).values(), query),
+    generateMatchGroups(listUsages(index, field), query),
     SUGGESTION_COUNT,
   ).flatMap(
     ({ tastings: [tasting] }) =>
@@ -64,11 +69,10 @@ export function suggestWords(
   candidates: string[],
   { words, pendingText }: WordListValue,
 ): string[] {
-  return partitionMatches(
+  return listMatches(
     candidates.map((word) => ({ word, foldedWords: foldWords(word) })),
     pendingText,
   )
-    .flat()
     .map(({ word }) => word)
     .filter((word) => !words.includes(word));
 }

@@ -74,6 +74,9 @@ export function listExportRows<Name extends ExportTableName>(
           );
       }
       const lacksProducerColumn = !keys.includes("producer");
+      const emptyTexts = Object.fromEntries(
+        columns.map(({ name }) => [name, ""]),
+      );
       const dateIndex = keys.findIndex(
         (key) => key === "tastedon" || key === "acquiredon",
       );
@@ -83,7 +86,7 @@ export function listExportRows<Name extends ExportTableName>(
       );
 
       return table.rows.map(({ rowNumber, cells }) => {
-        const texts: Record<string, string> = {};
+        const texts = { ...emptyTexts };
         for (const { name, index } of columns) {
           const text = (cells[index] ?? "").trim();
           texts[name] = text[0] === "'" ? text.slice(1) : text;
@@ -91,7 +94,7 @@ export function listExportRows<Name extends ExportTableName>(
         return {
           fileName,
           rowNumber,
-          texts,
+          texts: texts as ExportedRow<Name>["texts"],
           lacksProducerColumn,
           dateOrder: provenOrder,
         };
@@ -123,11 +126,18 @@ export function isValidId(id: string): boolean {
   return /^[\w-]{1,64}$/.test(id) && id !== "new" && !(id in Object.prototype);
 }
 
-const timestampSchema = z
-  .string()
-  .transform((text) => parseISO(text))
-  .pipe(z.date("Not a time as the export writes it."))
-  .transform((time) => time.toISOString());
+const timestampSchema = z.union(
+  [
+    z.iso.datetime({ precision: 3 }),
+    // Another ISO 8601 form, from a tool that has rewritten the file.
+    z
+      .string()
+      .transform((text) => parseISO(text))
+      .pipe(z.date())
+      .transform((time) => time.toISOString()),
+  ],
+  "Not a time as the export writes it.",
+);
 
 export const exportMetadataSchema = z.object({
   id: z.string().refine(isValidId, "Not an id as the export writes it."),

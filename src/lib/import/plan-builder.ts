@@ -6,7 +6,7 @@ import { createEntryContentSchema } from "@/lib/schemas/entry";
 import type { JournalRecords } from "@/lib/types";
 import { createEmptyPlan, type ImportNotice } from "./import-plan";
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1_000;
 
 export type PlanOptions = {
   journal: JournalRecords;

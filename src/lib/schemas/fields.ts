@@ -3,6 +3,7 @@ import { memoizeByYear } from "@/lib/memoize";
 import { MAX_SCORE, SCORE_STEP } from "@/lib/scores";
 import {
   countCodePoints,
+  exceedsLength,
   formatNumber,
   normalizeLine,
   normalizeText,
@@ -12,36 +13,47 @@ export const MAX_LINE_LENGTH = 120;
 const MAX_NOTES_LENGTH = 10_000;
 const MIN_YEAR = 1800;
 
-function createTextSchema(
-  maxLength: number,
-  normalize: (text: string) => string,
-) {
-  return z
-    .string()
-    .transform(normalize)
-    .superRefine((text, context) => {
-      if (text.length <= maxLength) return;
-      const characterCount = countCodePoints(text);
-      if (characterCount > maxLength) {
-        context.addIssue(
-          `Use at most ${formatNumber(maxLength)} characters. This has ${formatNumber(characterCount)}.`,
-        );
-      }
-    });
+type TextRules<EmptyValue> = {
+  maxLength: number;
+  normalize: (text: string) => string;
+  /** The output for blank text. Without it, blank text is an error. */
+  emptyValue?: EmptyValue;
+};
+
+// One transform instead of a chain of refinements, because an import runs it for every field of every row.
+function createTextSchema<EmptyValue = never>({
+  maxLength,
+  normalize,
+  emptyValue,
+}: TextRules<EmptyValue>) {
+  return z.string().transform((typedText, context): string | EmptyValue => {
+    const text = normalize(typedText);
+    if (text === "" && emptyValue !== undefined) return emptyValue;
+    if (text === "") context.addIssue("Enter a name.");
+    if (exceedsLength(text, maxLength))
+      context.addIssue(
+        `Use at most ${formatNumber(maxLength)} characters. This has ${formatNumber(countCodePoints(text))}.`,
+      );
+    return text;
+  });
 }
 
-export const lineSchema = createTextSchema(MAX_LINE_LENGTH, normalizeLine);
-export const optionalLineSchema = lineSchema
-  .transform((text) => text || null)
-  .nullable();
-export const notesSchema = createTextSchema(MAX_NOTES_LENGTH, normalizeText);
+const LINE_RULES = { maxLength: MAX_LINE_LENGTH, normalize: normalizeLine };
+
+export const lineSchema = createTextSchema({ ...LINE_RULES, emptyValue: "" });
+export const optionalLineSchema = createTextSchema({
+  ...LINE_RULES,
+  emptyValue: null,
+}).nullable();
+export const notesSchema = createTextSchema({
+  maxLength: MAX_NOTES_LENGTH,
+  normalize: normalizeText,
+  emptyValue: "",
+});
 export const calendarDateSchema = z.iso.date("Choose a date.");
 
 export function createNameSchema(maxLength = MAX_LINE_LENGTH) {
-  return createTextSchema(maxLength, normalizeLine).refine(
-    (name) => name !== "",
-    "Enter a name.",
-  );
+  return createTextSchema({ ...LINE_RULES, maxLength });
 }
 
 export const getYearSchema = memoizeByYear((currentTime) => {

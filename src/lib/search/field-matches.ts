@@ -49,8 +49,7 @@ function findTermRanges(foldedText: string, term: string): TextRange[] {
   return indices.map(([start, lastIndex]) => ({ start, end: lastIndex + 1 }));
 }
 
-/** The values of a list row that contain a term, in field order, with ranges in the original text. */
-export function findFieldMatches(row: Tasting, terms: string[]): FieldMatch[] {
+function matchRowValues(row: Tasting, terms: string[]): FieldMatch[] {
   return listRowValues(row).flatMap((value) => {
     const { field, text, foldedText } = value;
     const foldedRanges = terms
@@ -62,4 +61,14 @@ export function findFieldMatches(row: Tasting, terms: string[]): FieldMatch[] {
       ? []
       : { ...value, ranges: mergeRanges(unfoldRanges(text, foldedRanges)) };
   });
+}
+
+// Several texts of one row ask for the same matches.
+const getRowMatcher = memoizeByObject((terms: string[]) =>
+  memoizeByObject((row: Tasting) => matchRowValues(row, terms)),
+);
+
+/** The values of a list row that contain a term, in field order, with ranges in the original text. */
+export function findFieldMatches(row: Tasting, terms: string[]): FieldMatch[] {
+  return getRowMatcher(terms)(row);
 }

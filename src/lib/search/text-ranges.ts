@@ -9,8 +9,8 @@ export type MatchedText = { text: string; ranges: TextRange[] };
 // Hangul jamo, any other non-ASCII character, or an apostrophe.
 const CLUSTER_PATTERN = /\P{M}?[\p{M}\u1160-\u11ff]+|[^\u0000-\u007f]|'/gu;
 
-const EXCERPT_LEAD_LENGTH = 24;
-const EXCERPT_LENGTH = 200;
+const EXCERPT_LEAD_LENGTH = 14;
+const EXCERPT_LENGTH = 90;
 
 /** Sorts ranges and joins those that overlap or touch. */
 export function mergeRanges(ranges: TextRange[]): TextRange[] {

@@ -4,6 +4,7 @@ import { insertRows } from "@/db/bulk-statements";
 import { insertEntries } from "@/db/entry-repository";
 import { deleteImportedRecords, insertRelations } from "@/db/import-repository";
 import { applyPlan, type CsvImportPlan } from "@/lib/import/import-plan";
+import { compareDescending } from "@/lib/ordering";
 import { createBottleContentSchema } from "@/lib/schemas/bottle";
 import { createEntryContentSchema } from "@/lib/schemas/entry";
 import type { JournalRecords } from "@/lib/types";
@@ -19,7 +20,7 @@ import {
 } from "@/store/write-path";
 import { InvalidWriteError, ProRequiredError } from "@/store/write-result";
 
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 1_000;
 
 function assertUnchanged(state: RootState, expectedRecords: JournalRecords) {
   if (!isEqual(selectJournalRecords(state), expectedRecords))
@@ -44,7 +45,11 @@ export function importRecords(
 
     const entrySchema = createEntryContentSchema(currentTime);
     let writtenCount = 0;
-    for (const batch of chunk(plan.entries, BATCH_SIZE)) {
+    // In id order, each batch changes few pages of the primary key's index.
+    const entries = [...plan.entries].sort((left, right) =>
+      compareDescending(right.id, left.id),
+    );
+    for (const batch of chunk(entries, BATCH_SIZE)) {
       for (const entry of batch) parseInput(entrySchema, entry);
       await insertEntries(transaction, batch);
       writtenCount += batch.length;
