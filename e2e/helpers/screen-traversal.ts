@@ -121,6 +121,7 @@ async function traverseCapture(
     Location: createText("Home"),
   });
 
+  await app.getButton(/^Tasted today/).scrollIntoViewIfNeeded();
   await visitScreen("editor-occasion");
   await app.tapButton(/^Old Quarry Syrah/);
   await visitScreen("bottle-picker");

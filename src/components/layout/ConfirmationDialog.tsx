@@ -1,8 +1,9 @@
 import { AppButton } from "@/components/ui/AppButton";
+import { MutedText } from "@/components/ui/AppText";
 import { useServices } from "@/contexts/runtime-context";
 import { AppDialog } from "./AppDialog";
+import { DialogBody } from "./DialogBody";
 import { DialogButtons } from "./DialogButtons";
-import { DialogMessage } from "./DialogMessage";
 
 type ConfirmationDialogProps = {
   title: string;
@@ -40,7 +41,9 @@ export function ConfirmationDialog({
 
   return (
     <AppDialog title={title} onDismiss={onClose}>
-      <DialogMessage text={message} />
+      <DialogBody>
+        <MutedText>{message}</MutedText>
+      </DialogBody>
       <DialogButtons>
         <AppButton onPress={onClose}>{dismissLabel}</AppButton>
         {alternative && (

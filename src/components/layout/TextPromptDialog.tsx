@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { AppButton } from "@/components/ui/AppButton";
+import { MutedText } from "@/components/ui/AppText";
 import { BusyIndicator } from "@/components/ui/BusyIndicator";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
 import { useExclusiveTask } from "@/hooks/use-exclusive-task";
 import type { WriteResult } from "@/store/write-result";
 import { AppDialog } from "./AppDialog";
+import { DialogBody } from "./DialogBody";
 import { DialogButtons } from "./DialogButtons";
-import { DialogMessage } from "./DialogMessage";
 
 type TextPromptDialogProps = Pick<
   TextFieldProps,
@@ -57,7 +58,11 @@ function PromptForm({
 
   return (
     <>
-      {message !== undefined && <DialogMessage text={message} />}
+      {message !== undefined && (
+        <DialogBody>
+          <MutedText>{message}</MutedText>
+        </DialogBody>
+      )}
       <TextField
         {...fieldProps}
         autoFocus

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { AppDialog } from "@/components/layout/AppDialog";
+import { DialogBody } from "@/components/layout/DialogBody";
 import { DialogButtons } from "@/components/layout/DialogButtons";
-import { DialogMessage } from "@/components/layout/DialogMessage";
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText, MutedText } from "@/components/ui/AppText";
 import { LabeledRow } from "@/components/ui/LabeledRow";
@@ -33,24 +33,29 @@ export function ExportRow() {
       )}
       {state.status === "written" && (
         <AppDialog title="Export ready" onDismiss={closeExport}>
-          {state.files.map((file) => (
-            <View key={file.fileName} style={layout.row}>
-              <View style={layout.fill}>
-                <AppText variant="titleSmall">
-                  {file.title} · {formatCount(file.rowCount, "row")}
-                </AppText>
-                <MutedText variant="bodySmall">{file.fileName}</MutedText>
+          <DialogBody>
+            {state.files.map((file) => (
+              <View key={file.fileName} style={layout.row}>
+                <View style={layout.fill}>
+                  <AppText variant="titleSmall">
+                    {file.title} · {formatCount(file.rowCount, "row")}
+                  </AppText>
+                  <MutedText variant="bodySmall">{file.fileName}</MutedText>
+                </View>
+                <AppButton
+                  accessibilityLabel={`Share ${file.title}`}
+                  disabled={isSharing}
+                  onPress={() => shareFile(file)}
+                >
+                  Share
+                </AppButton>
               </View>
-              <AppButton
-                accessibilityLabel={`Share ${file.title}`}
-                disabled={isSharing}
-                onPress={() => shareFile(file)}
-              >
-                Share
-              </AppButton>
-            </View>
-          ))}
-          <DialogMessage text="Text that starts like a formula gets a leading ' so that a spreadsheet does not run it; Import removes it again." />
+            ))}
+            <MutedText>
+              Text that starts like a formula gets a leading apostrophe, which
+              stops a spreadsheet from running it and which Import removes.
+            </MutedText>
+          </DialogBody>
           <DialogButtons>
             <AppButton onPress={closeExport}>Done</AppButton>
           </DialogButtons>

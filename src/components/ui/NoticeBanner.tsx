@@ -52,7 +52,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   text: {
     flexGrow: 1,
-    flexBasis: 104,
+    flexBasis: 52,
     paddingVertical: SPACING.sm,
     paddingRight: SPACING.xs,
   },
