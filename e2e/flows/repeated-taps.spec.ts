@@ -64,13 +64,16 @@ test.describe("a double tap has one effect", () => {
     await expect(app.getButton(/^Remove /)).toHaveCount(2);
   });
 
-  test("on Save and add another at the free limit", async ({ app }) => {
+  test("on Save at the free limit", async ({ app }) => {
     await app.openJournal("entryCount=24");
     await app.tapButton("Add tasting");
-    await app.fillFields({ "Drink name": "Barolo" });
-    await app.doubleTapButton("Save and add another");
-    await app.tapButton("Close");
-    await app.tapButton("Back");
+    await app.fillFields({ "Drink name": "Fino" });
+    for (const name of ["Cancel", "Finish later"]) await app.tapButton(name);
+    await app.addEntry({ "Drink name": "Barolo" });
+    await app.tapButton("Resume Fino");
+    await app.doubleTapButton("Save");
+    for (const name of ["Close", "Cancel", "Finish later"])
+      await app.tapButton(name);
     await app.expectTexts("25 of 25 entries");
   });
 

@@ -44,7 +44,7 @@ test("a flavor toggles without moving any chip, and More groups the others", asy
 });
 
 test("a snackbar covers no scale", async ({ app, page }) => {
-  await page.setViewportSize({ width: 390, height: 760 });
+  await page.setViewportSize({ width: 390, height: 700 });
   await app.fillFields({ "Drink name": "Zzz" });
   await app.tapButton("Save and add another");
   await expect(app.getField("Drink name")).toHaveValue("");

@@ -13,7 +13,7 @@ export const HALF_SCORES = WHOLE_SCORES.slice(1).map(
 type Point = { x: number; y: number };
 
 /** Each whole score is centered in an equal cell of the lower row, with the half scores between them in the upper row. */
-export function getMarkCenter(score: number, scaleWidth: number): Point {
+function getMarkCenter(score: number, scaleWidth: number): Point {
   return {
     x: ((score + 0.5) * scaleWidth) / WHOLE_SCORES.length,
     y: Number.isInteger(score)

@@ -21,7 +21,7 @@ export const SCORE_LABELS: Record<ScoreDimension, string> = {
 export const UNSET_SCORES: Scores = { nose: null, palate: null, finish: null };
 
 /** Mean of the set scores, rounded half up to one decimal in integer tenths. */
-export function computeRoundedMean(scores: Score[]): Score {
+function computeRoundedMean(scores: Score[]): Score {
   const presentScores = scores.filter((score) => score !== null);
   const scoreCount = presentScores.length;
   if (scoreCount === 0) return null;

@@ -1,7 +1,7 @@
 import { createExportTables } from "@/lib/csv/export-tables";
 import { describeNoticeSubject } from "@/lib/import/describe-plan";
 import {
-  listObstacles,
+  listSourceErrors,
   planImport,
   readSource,
 } from "@/lib/import/plan-import";
@@ -16,7 +16,7 @@ export function createFile(content, name = "table.csv") {
 }
 
 /** Settles a promise that yields through timeouts, under fake timers. */
-export async function runTimeouts(promise) {
+async function runTimeouts(promise) {
   let isSettled = false;
   void Promise.allSettled([promise]).then(() => (isSettled = true));
   while (!isSettled) await jest.advanceTimersByTimeAsync(1);
@@ -37,7 +37,7 @@ export async function planFiles(
       onBatch() {},
     }),
   );
-  return { ...plan, obstacles: sources.flatMap(listObstacles) };
+  return { ...plan, sourceErrors: sources.flatMap(listSourceErrors) };
 }
 
 export function planText(text, options?) {

@@ -76,3 +76,11 @@ export async function adjustScore(label, actionName = "increment") {
   );
   await advanceTime();
 }
+
+/** Neither the disabled state nor the tap filter can stop the second press, so only an in-flight guard does. */
+export function pressTwiceBeforeRender(button) {
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}

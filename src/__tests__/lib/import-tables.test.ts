@@ -79,7 +79,7 @@ describe("other apps' exports", () => {
         "latin1",
       ),
     );
-    expect((await planFiles([file])).obstacles).toEqual([
+    expect((await planFiles([file])).sourceErrors).toEqual([
       expect.stringContaining("not UTF-8"),
     ]);
 
@@ -270,7 +270,7 @@ describe("an ambiguous table", () => {
     "%j asks first",
     async (text, expectedQuestion, choices, expectedEntry) => {
       expect(await planText(text)).toEqual({
-        obstacles: [expect.stringMatching(expectedQuestion)],
+        sourceErrors: [expect.stringMatching(expectedQuestion)],
       });
       expect((await planText(text, choices)).entries[0]).toMatchObject(
         expectedEntry,
@@ -358,6 +358,6 @@ it.each([
   ],
 ])("refuses %s with the cause", async (_name, file, expectedMessage) => {
   expect(await planFiles([file])).toEqual({
-    obstacles: [expect.stringMatching(expectedMessage)],
+    sourceErrors: [expect.stringMatching(expectedMessage)],
   });
 });

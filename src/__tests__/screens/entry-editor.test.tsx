@@ -1,10 +1,11 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { THEMES } from "@/styles/themes";
 import {
   adjustScore,
   advanceTime,
   fillFields,
   pressButtons,
+  pressTwiceBeforeRender,
   renderApp,
 } from "../helpers/render-app";
 
@@ -20,8 +21,7 @@ beforeEach(async () => {
 describe("Save", () => {
   it("stores one entry after a double tap", async () => {
     const saveButton = screen.getByRole("button", { name: "Save" });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
+    pressTwiceBeforeRender(saveButton);
     await advanceTime();
     const { entries } = app.readTables();
     expect(app.device.hapticNames).toEqual(["save"]);

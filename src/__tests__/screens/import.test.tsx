@@ -1,7 +1,12 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { readFileSync } from "node:fs";
 import { createFile } from "../helpers/import-helpers";
-import { advanceTime, pressButtons, renderApp } from "../helpers/render-app";
+import {
+  advanceTime,
+  pressButtons,
+  pressTwiceBeforeRender,
+  renderApp,
+} from "../helpers/render-app";
 
 let app;
 
@@ -42,10 +47,15 @@ it("asks what is ambiguous, stores nothing before Import and once after a double
   expect(app.readTables().entries).toEqual([]);
 
   const importButton = screen.getByRole("button", { name: "Import 1 tasting" });
-  act(() => [0, 1].forEach(() => fireEvent.press(importButton)));
+  app.database.executedStatements.length = 0;
+  pressTwiceBeforeRender(importButton);
   await advanceTime();
   expect(screen.getByText("Imported 1 tasting")).toBeOnTheScreen();
-  expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+  expect(
+    app.database.executedStatements.filter(
+      (statement) => statement === "begin",
+    ),
+  ).toHaveLength(1);
   expect(app.readTables().entries).toMatchObject([
     { name: "Rosé", producer: "Casa", tastedOn: "2026-04-03" },
   ]);

@@ -363,7 +363,7 @@ it("never fails on random bytes or a damaged table, and stores whatever it plans
           dateOrder: "dayFirst",
           columnFields: { 0: "name" },
         });
-        if (plan.obstacles.length > 0) return;
+        if (plan.sourceErrors.length > 0) return;
         storedCount++;
         expect(await app.dispatch(importRecords(plan, () => {}))).toEqual({
           ok: true,

@@ -20,17 +20,19 @@ export function EntryCollections({ entryId }: { entryId: string }) {
   const collections = useAppSelector(selectCollections);
   const requireAccess = useProGate();
   const runWrite = useWrite();
-  const [openDialog, setOpenDialog] = useState<"picker" | "name" | null>(null);
+  const [visibleDialog, setVisibleDialog] = useState<"picker" | "name" | null>(
+    null,
+  );
   const options = collections.map(({ id, name, entryIds }) => ({
     id,
     title: name,
     isChecked: entryIds.includes(entryId),
   }));
-  const closeDialog = () => setOpenDialog(null);
+  const closeDialog = () => setVisibleDialog(null);
 
   async function openPicker() {
     if (await requireAccess("collections"))
-      setOpenDialog(collections.length > 0 ? "picker" : "name");
+      setVisibleDialog(collections.length > 0 ? "picker" : "name");
   }
 
   return (
@@ -52,7 +54,7 @@ export function EntryCollections({ entryId }: { entryId: string }) {
         trailingIcon={isPro ? undefined : "lock-outline"}
         onPress={openPicker}
       />
-      {isPro && openDialog === "picker" && (
+      {isPro && visibleDialog === "picker" && (
         <AppDialog title="Add to collection" onDismiss={closeDialog}>
           <OptionList
             role="checkbox"
@@ -62,14 +64,14 @@ export function EntryCollections({ entryId }: { entryId: string }) {
             }
           />
           <DialogButtons>
-            <AppButton onPress={() => setOpenDialog("name")}>
+            <AppButton onPress={() => setVisibleDialog("name")}>
               New collection
             </AppButton>
             <AppButton onPress={closeDialog}>Done</AppButton>
           </DialogButtons>
         </AppDialog>
       )}
-      {openDialog === "name" && (
+      {visibleDialog === "name" && (
         <CollectionNameDialog entryId={entryId} onClose={closeDialog} />
       )}
     </SectionCard>

@@ -5,7 +5,7 @@ import type { CsvImportPlan } from "@/lib/import/import-plan";
 import { layout } from "@/styles/layout";
 
 type ImportButtonProps = {
-  /** Null while a file has an obstacle. */
+  /** Null while a file has an error. */
   plan: CsvImportPlan | null;
   /** plan holds only the newest tastings of the files. */
   isPartial: boolean;

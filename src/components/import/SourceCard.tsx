@@ -8,7 +8,7 @@ import { SectionCard } from "@/components/ui/SectionCard";
 import { useAppDispatch } from "@/hooks/use-store";
 import { ENCODING_LABELS } from "@/lib/import/decode-file";
 import { assignColumnField } from "@/lib/import/map-columns";
-import { listObstacles, type ImportSource } from "@/lib/import/plan-import";
+import { listSourceErrors, type ImportSource } from "@/lib/import/plan-import";
 import type { FileChoices } from "@/lib/import/table-mapping";
 import { formatCount, joinParts } from "@/lib/text";
 import { choicesChanged, fileRemoved } from "@/store/import/import-slice";
@@ -41,7 +41,7 @@ export function SourceCard({
   choices = {},
 }: SourceCardProps) {
   const dispatch = useAppDispatch();
-  const obstacles = listObstacles(source);
+  const sourceErrors = listSourceErrors(source);
   const showsEncoding =
     choices.encoding !== undefined ||
     (source.type === "unreadable" && source.needsEncoding);
@@ -79,8 +79,8 @@ export function SourceCard({
                 onChange={changeChoices}
               />
             )}
-            {obstacles.length > 0 && (
-              <FieldError message={obstacles.join(" ")} />
+            {sourceErrors.length > 0 && (
+              <FieldError message={sourceErrors.join(" ")} />
             )}
           </View>
         </ListRow>

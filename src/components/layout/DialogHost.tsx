@@ -7,17 +7,17 @@ import { layout } from "@/styles/layout";
 /** Hides the screens from a screen reader while a dialog is open, because Paper's Modal does not trap focus. */
 export function DialogHost({ children }: PropsWithChildren) {
   const { colors } = useThemeTokens();
-  const [openDialogCount, setOpenDialogCount] = useState(0);
+  const [visibleDialogCount, setVisibleDialogCount] = useState(0);
 
   function registerDialog() {
-    setOpenDialogCount((dialogCount) => dialogCount + 1);
-    return () => setOpenDialogCount((dialogCount) => dialogCount - 1);
+    setVisibleDialogCount((dialogCount) => dialogCount + 1);
+    return () => setVisibleDialogCount((dialogCount) => dialogCount - 1);
   }
 
   return (
     <View
       role="main"
-      aria-hidden={openDialogCount > 0}
+      aria-hidden={visibleDialogCount > 0}
       collapsable={false}
       style={[layout.fill, { backgroundColor: colors.background }]}
     >

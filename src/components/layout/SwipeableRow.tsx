@@ -18,11 +18,11 @@ type SwipeableRowProps = {
 
 type SwipeableRef = RefObject<SwipeableMethods | null>;
 
-let openRowRef: SwipeableRef | undefined;
+let swipedRowRef: SwipeableRef | undefined;
 
-function replaceOpenRow(rowRef: SwipeableRef) {
-  if (openRowRef !== rowRef) openRowRef?.current?.close();
-  openRowRef = rowRef;
+function replaceSwipedRow(rowRef: SwipeableRef) {
+  if (swipedRowRef !== rowRef) swipedRowRef?.current?.close();
+  swipedRowRef = rowRef;
 }
 
 /** A list row that reveals Edit and Delete when swiped left. One row is open at a time. */
@@ -40,7 +40,7 @@ export function SwipeableRow({
   useEffect(() => swipeableRef.current?.reset(), [record.id]);
 
   function handleOpenStart() {
-    replaceOpenRow(swipeableRef);
+    replaceSwipedRow(swipeableRef);
     setIsSwiped(true);
   }
 

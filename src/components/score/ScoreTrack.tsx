@@ -4,9 +4,9 @@ import { createStylesHook, useThemeTokens } from "@/hooks/use-theme-tokens";
 import { SCALE_HEIGHT, WHOLE_SCORES } from "@/lib/score-scale";
 import { MAX_SCORE, SCORE_STEP, type Score } from "@/lib/scores";
 
-const THUMB_SIZE = 20;
+const THUMB_DIAMETER = 20;
 // From the slider's edge to the center of its thumb at 0. Android pads its SeekBar.
-const THUMB_INSET = Platform.OS === "android" ? 16 : THUMB_SIZE / 2;
+const THUMB_INSET = Platform.OS === "android" ? 16 : THUMB_DIAMETER / 2;
 const FIRST_MARK_OFFSET = `${50 / WHOLE_SCORES.length}%` as const;
 
 /**
@@ -26,7 +26,7 @@ export function ScoreTrack({ score }: { score: Score }) {
         maximumValue={MAX_SCORE}
         step={SCORE_STEP}
         value={score ?? 0}
-        thumbSize={THUMB_SIZE}
+        thumbSize={THUMB_DIAMETER}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor="transparent"
         thumbTintColor={colors.primary}

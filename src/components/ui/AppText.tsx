@@ -2,7 +2,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 import { createStylesHook } from "@/hooks/use-theme-tokens";
 import { FONTS } from "@/styles/themes";
 
-export type AppTextProps = TextProps & { variant?: `${keyof typeof FONTS}` };
+type AppTextProps = TextProps & { variant?: `${keyof typeof FONTS}` };
 
 const variantStyles = StyleSheet.create(FONTS);
 

@@ -55,7 +55,7 @@ export const listColumns = memoizeByObject(
     }),
 );
 
-function holdsMostly(
+function hasMatchingMajority(
   { texts }: TableColumn,
   isMatch: (text: string) => unknown,
 ): boolean {
@@ -65,7 +65,7 @@ function holdsMostly(
 
 function findOmissionReason(column: TableColumn): string | undefined {
   if (!column.texts.some(Boolean)) return "Empty";
-  const key = holdsMostly(column, (text) => LINK_PATTERN.test(text))
+  const key = hasMatchingMajority(column, (text) => LINK_PATTERN.test(text))
     ? "url"
     : column.key;
   // The whole header, because its key omits a suffix such as "(average)".
@@ -83,7 +83,7 @@ function proposeField(column: TableColumn, kind: TableKind): ColumnField {
   );
   if (!field || otherKindsDateKeys.includes(column.key)) return "labeledNotes";
   // "Type" and "Category" often hold styles, such as "Red".
-  if (field === "category" && !holdsMostly(column, findCategory))
+  if (field === "category" && !hasMatchingMajority(column, findCategory))
     return kind === "tastings" ? "tags" : "labeledNotes";
   return field;
 }

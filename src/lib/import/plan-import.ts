@@ -75,17 +75,17 @@ export function readSource(
 }
 
 /** What keeps source from being imported; empty when nothing does. */
-export function listObstacles(source: ImportSource): string[] {
+export function listSourceErrors(source: ImportSource): string[] {
   if (source.type === "unreadable") return [source.message];
   return source.type === "table" ? listQuestions(source.mapping) : [];
 }
 
-/** Null while any source has an obstacle. */
+/** Null while any source has an error. */
 export async function planImport(
   sources: ImportSource[],
   options: PlanOptions,
 ): Promise<CsvImportPlan | null> {
-  if (sources.flatMap(listObstacles).length > 0) return null;
+  if (sources.flatMap(listSourceErrors).length > 0) return null;
   const builder = createPlanBuilder(options);
   const exportSources = sources.filter((source) => source.type === "export");
   const tableSources = sources.filter((source) => source.type === "table");
