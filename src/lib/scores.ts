@@ -22,13 +22,15 @@ export const UNSET_SCORES: Scores = { nose: null, palate: null, finish: null };
 
 /** Mean of the set scores, rounded half up to one decimal in integer tenths. */
 function computeRoundedMean(scores: Score[]): Score {
-  const presentScores = scores.filter((score) => score !== null);
-  const scoreCount = presentScores.length;
+  let scoreCount = 0;
+  let total = 0;
+  for (const score of scores) {
+    if (score === null) continue;
+    scoreCount += 1;
+    total += score;
+  }
   if (scoreCount === 0) return null;
-  const totalTenths = presentScores.reduce(
-    (total, score) => total + Math.round(score * 10),
-    0,
-  );
+  const totalTenths = Math.round(total * 10);
   return Math.floor((2 * totalTenths + scoreCount) / (2 * scoreCount)) / 10;
 }
 

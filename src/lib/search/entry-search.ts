@@ -1,8 +1,13 @@
 import { uniq } from "es-toolkit/array";
 import { foldText } from "@/lib/fold-text";
+import { memoizeByObject } from "@/lib/memoize";
 import { normalizeText } from "@/lib/text";
 import type { Entry } from "@/lib/types";
-import { containsTerm, getSearchText } from "./search-text";
+import {
+  containsTerm,
+  getSearchText,
+  type EntrySearchText,
+} from "./search-text";
 
 const YEAR_PATTERN = /^\d{4}$/;
 
@@ -20,24 +25,33 @@ function isNarrowerTerm(term: string, earlierTerm: string): boolean {
     : term.includes(earlierTerm);
 }
 
-type FilterResult = { terms: string[]; matchingEntries: readonly Entry[] };
-const latestResultByList = new WeakMap<readonly Entry[], FilterResult>();
+/** A list's search texts, and the result of the latest search in it. */
+const getSearchState = memoizeByObject((entries: readonly Entry[]) => {
+  const allTexts = entries.map(getSearchText);
+  return { allTexts, terms: [] as string[], matches: allTexts };
+});
 
-/** The entries that contain every term, in their own text or that of their glasses. */
+/** The texts of the entries that contain every term, in their own text or that of their glasses. */
+export function searchEntries(
+  entries: readonly Entry[],
+  terms: string[],
+): EntrySearchText[] {
+  const state = getSearchState(entries);
+  // Typing usually extends the query, and then only the previous matches can still match.
+  const isExtension = state.terms.every((earlierTerm) =>
+    terms.some((term) => isNarrowerTerm(term, earlierTerm)),
+  );
+  state.terms = terms;
+  state.matches = terms.reduce(
+    (texts, term) => texts.filter((text) => containsTerm(text, term)),
+    isExtension ? state.matches : state.allTexts,
+  );
+  return state.matches;
+}
+
 export function filterEntries(
   entries: readonly Entry[],
   terms: string[],
-): readonly Entry[] {
-  // Typing usually extends the query, and then only the previous matches can still match.
-  const previousResult = latestResultByList.get(entries);
-  const isExtension = previousResult?.terms.every((earlierTerm) =>
-    terms.some((term) => isNarrowerTerm(term, earlierTerm)),
-  );
-  const matchingEntries = terms.reduce(
-    (candidates, term) =>
-      candidates.filter((entry) => containsTerm(getSearchText(entry), term)),
-    previousResult && isExtension ? previousResult.matchingEntries : entries,
-  );
-  latestResultByList.set(entries, { terms, matchingEntries });
-  return matchingEntries;
+): Entry[] {
+  return searchEntries(entries, terms).map(({ tasting }) => tasting.entry);
 }

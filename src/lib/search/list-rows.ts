@@ -10,8 +10,8 @@ import { getOrCreate } from "@/lib/memoize";
 import { sortByScore, summarizeScores, type Score } from "@/lib/scores";
 import type { Entry } from "@/lib/types";
 import type { WordField } from "@/lib/word-list";
-import { filterEntries } from "./entry-search";
-import { containsTerm, getOwnSearchText } from "./search-text";
+import { searchEntries } from "./entry-search";
+import { containsTerm, getSearchText } from "./search-text";
 
 export type FilterField = LineField | WordField;
 
@@ -37,14 +37,14 @@ function createLineTest(
 }
 
 function filterByEntryValues(
-  entries: readonly Entry[],
+  summaries: Tasting[],
   { category, flavors, tags, occasion, location }: ListFilters,
-): readonly Entry[] {
-  if (!(category ?? flavors ?? tags ?? occasion ?? location)) return entries;
+): Tasting[] {
+  if (!(category ?? flavors ?? tags ?? occasion ?? location)) return summaries;
   const hasOccasion = createLineTest(occasion);
   const hasLocation = createLineTest(location);
-  return entries.filter(
-    (entry) =>
+  return summaries.filter(
+    ({ entry }) =>
       (!category ||
         entry.category === category ||
         entry.flightCategory === category) &&
@@ -55,6 +55,34 @@ function filterByEntryValues(
   );
 }
 
+/**
+ * Those of glasses that have a term of their own, and every other term in their flight's text.
+ * "together" when only the flight with all of glasses has every term.
+ */
+function matchGlasses(
+  flight: Tasting,
+  glasses: Tasting[],
+  terms: string[],
+): Tasting[] | "together" {
+  if (terms.length === 0) return "together";
+  const { ownText, glassTexts } = getSearchText(flight.entry);
+  const requiredTerms = terms.filter((term) => !containsTerm(ownText, term));
+  const texts = glassTexts.filter(
+    (text) =>
+      terms.some((term) => containsTerm(text, term)) &&
+      glasses.includes(text.tasting),
+  );
+  const matches = texts.filter((text) =>
+    requiredTerms.every((term) => containsTerm(text, term)),
+  );
+  if (matches.length > 0) return matches.map(({ tasting }) => tasting);
+  return requiredTerms.every((term) =>
+    texts.some((text) => containsTerm(text, term)),
+  )
+    ? "together"
+    : [];
+}
+
 /** Either the flight itself or some of its glasses, never both. The flight contains every term. */
 function listFlightRows(
   flight: Tasting,
@@ -62,7 +90,9 @@ function listFlightRows(
   hasProducer: (text: string | null) => boolean,
 ): Tasting[] {
   const allGlasses = listTastings(flight.entry);
-  const glasses = allGlasses.filter(({ producer }) => hasProducer(producer));
+  const glasses = filters.producer
+    ? allGlasses.filter(({ producer }) => hasProducer(producer))
+    : allGlasses;
   const wholeFlightRows =
     order === "highest" && filters.category !== "flight"
       ? allGlasses
@@ -71,24 +101,8 @@ function listFlightRows(
     return hasProducer(flight.producer) ? wholeFlightRows : [];
   if (filters.category === "flight") return wholeFlightRows;
 
-  const hasTerm = (tasting: Tasting, term: string) =>
-    containsTerm(getOwnSearchText(tasting), term);
-  const glassTerms = terms.filter((term) => !hasTerm(flight, term));
-  const partialMatches = glasses.filter((glass) =>
-    terms.some((term) => hasTerm(glass, term)),
-  );
-  const matches = partialMatches.filter((glass) =>
-    glassTerms.every((term) => hasTerm(glass, term)),
-  );
-  if (matches.length > 0) return matches;
-
-  // The terms are the flight's own, or are spread over several glasses.
-  if (
-    !glassTerms.every((term) =>
-      partialMatches.some((glass) => hasTerm(glass, term)),
-    )
-  )
-    return [];
+  const matches = matchGlasses(flight, glasses, terms);
+  if (matches !== "together") return matches;
   return filters.category || filters.producer ? glasses : wholeFlightRows;
 }
 
@@ -97,17 +111,19 @@ export function listRows(
   entries: readonly Entry[],
   query: ListQuery,
 ): Tasting[] {
-  const hasProducer = createLineTest(query.filters.producer);
+  const { filters, terms, order } = query;
+  const hasProducer = createLineTest(filters.producer);
+  const summaries =
+    terms.length > 0
+      ? searchEntries(entries, terms).map(({ tasting }) => tasting)
+      : entries.map(summarizeEntry);
   const rows: Tasting[] = [];
-  for (const entry of filterByEntryValues(
-    filterEntries(entries, query.terms),
-    query.filters,
-  )) {
-    if (entry.category === "flight")
-      rows.push(...listFlightRows(summarizeEntry(entry), query, hasProducer));
-    else if (hasProducer(entry.producer)) rows.push(summarizeEntry(entry));
+  for (const summary of filterByEntryValues(summaries, filters)) {
+    if (!summary.isDrink)
+      rows.push(...listFlightRows(summary, query, hasProducer));
+    else if (hasProducer(summary.producer)) rows.push(summary);
   }
-  return query.order === "highest" ? sortByScore(rows) : rows;
+  return order === "highest" ? sortByScore(rows) : rows;
 }
 
 /** The count and average of the rows' tastings; a whole flight counts as its glasses. */

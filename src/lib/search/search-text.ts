@@ -56,35 +56,45 @@ export function listSearchValues(tasting: Tasting): SearchValue[] {
 }
 
 /** Years are separate, because only a whole term matches one. */
-export type SearchText = { foldedText: string; years: string[] };
+type SearchText = { tasting: Tasting; foldedText: string; years: string[] };
 
 // Terms contain no whitespace, so none matches across two joined values.
 const VALUE_SEPARATOR = "\n";
 
-export const getOwnSearchText = memoizeByObject(
-  (tasting: Tasting): SearchText => ({
+function createSearchText(tasting: Tasting): SearchText {
+  return {
+    tasting,
     foldedText: foldText(
       listSearchValues(tasting)
         .map(({ field, text }) => (field === "year" ? "" : text))
         .join(VALUE_SEPARATOR),
     ),
     years: tasting.year === null ? [] : [String(tasting.year)],
-  }),
-);
+  };
+}
 
-/** The text of an entry and all of its glasses. */
-export const getSearchText = memoizeByObject((entry: Entry): SearchText => {
-  const ownText = getOwnSearchText(summarizeEntry(entry));
-  return listGlasses(entry)
-    .map(getOwnSearchText)
-    .reduce(
-      (total, { foldedText, years }) => ({
-        foldedText: total.foldedText + VALUE_SEPARATOR + foldedText,
-        years: [...total.years, ...years],
-      }),
+/** The text of an entry and all of its glasses, and its parts. */
+export type EntrySearchText = SearchText & {
+  ownText: SearchText;
+  glassTexts: SearchText[];
+};
+
+export const getSearchText = memoizeByObject(
+  (entry: Entry): EntrySearchText => {
+    const ownText = createSearchText(summarizeEntry(entry));
+    const glassTexts = listGlasses(entry).map(createSearchText);
+    const texts = [ownText, ...glassTexts];
+    return {
+      tasting: ownText.tasting,
+      foldedText: texts
+        .map(({ foldedText }) => foldedText)
+        .join(VALUE_SEPARATOR),
+      years: texts.flatMap(({ years }) => years),
       ownText,
-    );
-});
+      glassTexts,
+    };
+  },
+);
 
 export function containsTerm(
   { foldedText, years }: SearchText,

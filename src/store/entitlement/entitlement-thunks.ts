@@ -8,7 +8,7 @@ import type {
 } from "@/services/billing/billing-service";
 import { readClock } from "@/store/clock/clock-thunks";
 import { saveSettings } from "@/store/settings/settings-thunks";
-import type { AppThunk } from "@/store/thunk-context";
+import type { AppThunk, ThunkContext } from "@/store/thunk-context";
 import { selectIsPurchasePending } from "./entitlement-selectors";
 
 // StoreKit reports no declined request, and Apple discards an unanswered one after a day.
@@ -20,6 +20,17 @@ export type BillingOutcome =
   | "restore-cancelled"
   | "unreachable"
   | "storage-failed";
+
+/** Null when the store is unreachable. A TypeError is the app's own fault, so it is also reported. */
+function catchStoreFailure<Result>(
+  request: Promise<Result>,
+  { reportError }: ThunkContext,
+): Promise<Result | null> {
+  return request.catch((error) => {
+    if (error instanceof TypeError) reportError(error);
+    return null;
+  });
+}
 
 /** Compares the cached entitlement with the clock again, and records its expiry. */
 export function evaluateEntitlement(): AppThunk<void> {
@@ -75,9 +86,10 @@ export function checkEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, context) => {
     dispatch(evaluateEntitlement());
     const sequenceNumber = ++context.entitlementSequenceNumber;
-    const entitlement = await context.billing
-      .getEntitlement()
-      .catch(() => null);
+    const entitlement = await catchStoreFailure(
+      context.billing.getEntitlement(),
+      context,
+    );
     if (entitlement && sequenceNumber === context.entitlementSequenceNumber)
       await dispatch(saveEntitlement(entitlement));
   };
@@ -89,9 +101,11 @@ export function purchasePlan(
   signal: AbortSignal,
 ): AppThunk<Promise<BillingOutcome>> {
   return async (dispatch, _getState, context) => {
-    const outcome = await context.billing
-      .purchase(planId, signal)
-      .catch(() => "unreachable" as const);
+    const outcome =
+      (await catchStoreFailure(
+        context.billing.purchase(planId, signal),
+        context,
+      )) ?? "unreachable";
     if (outcome === "pending") {
       context.entitlementSequenceNumber += 1;
       await dispatch(
@@ -107,7 +121,10 @@ export function purchasePlan(
 export function restorePurchases(): AppThunk<Promise<BillingOutcome>> {
   return async (dispatch, getState, context) => {
     const sequenceNumber = context.entitlementSequenceNumber;
-    const entitlement = await context.billing.restore().catch(() => null);
+    const entitlement = await catchStoreFailure(
+      context.billing.restore(),
+      context,
+    );
     if (!entitlement) return "unreachable";
     if (entitlement === "cancelled") return "restore-cancelled";
     // Like a check, an empty restore must not undo a purchase made while it ran.
