@@ -131,6 +131,13 @@ async function traverseCapture(
   await app.tapButton("Close");
   await app.saveEntry();
   await visitScreen("detail");
+  await app.tapButton("Edit");
+  await app.fillFields({ ABV: "14" });
+  for (const name of ["Cancel", "Finish later"]) await app.tapButton(name);
+  await expect(app.getButton("Revert")).toBeVisible();
+  await visitScreen("detail-unsaved-changes");
+  await app.tapButton("Revert");
+  await app.tapDialogButton("Revert");
   await app.tapButton("Add to collection");
   await visitScreen("collection-name");
   await app.submitCollectionName(createText("Winter reds", 50));
@@ -255,6 +262,10 @@ async function traverseOtherScreens(
   await app.tapButton("Unlock");
   await expect(app.getButton("Retry")).toBeVisible();
   await visitScreen("paywall-unavailable");
+
+  await app.page.goto("/import");
+  await expect(app.getButton("Choose files")).toBeVisible();
+  await visitScreen("import-empty");
 
   await app.page.goto("/entries/unknown");
   await expect(app.getHeading("Tasting not found")).toBeVisible();

@@ -147,6 +147,9 @@ it("asks before a category change drops the items, and loses nothing until then"
   selectWine();
   await fillFields({ "Drink name": "Barolo" });
   await pressButtons("Save", "Keep editing", "Flight", "Go to Glass 3");
+  fireEvent.press(
+    within(screen.getByLabelText("Category")).getByText("Flight"),
+  );
   expect(screen.getByLabelText("Score of Glass 3")).toHaveTextContent("5.0");
 
   selectWine();

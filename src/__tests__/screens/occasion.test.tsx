@@ -73,8 +73,9 @@ describe("the occasion line", () => {
       ["Festival", "Hall B"],
     ]);
 
-    app.device.timeMs += 6 * millisecondsInHour + 1;
     await pressButtons("Taste again");
+    app.device.timeMs += 6 * millisecondsInHour + 1;
+    await advanceTime(60_000);
     expect(screen.queryByText(/^Still at/)).not.toBeOnTheScreen();
   });
 

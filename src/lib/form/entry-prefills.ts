@@ -53,22 +53,29 @@ export function createTasteAgainPrefill(
 
 const OCCASION_DURATION_MS = 6 * millisecondsInHour;
 
+export function isOngoing(
+  { createdAt }: Entry,
+  currentTimeMs: number,
+): boolean {
+  return currentTimeMs - Date.parse(createdAt) <= OCCASION_DURATION_MS;
+}
+
 /** The latest own tasting of the past six hours that has an occasion or location. entries is in journal order. */
 export function findOngoingEntry(
   entries: readonly Entry[],
   currentTime: Date,
 ): Entry | undefined {
-  const startTime = new Date(currentTime.getTime() - OCCASION_DURATION_MS);
-  const startDate = toCalendarDate(startTime);
-  const startTimestamp = startTime.toISOString();
+  const startDate = toCalendarDate(
+    new Date(currentTime.getTime() - OCCASION_DURATION_MS),
+  );
   const candidates = takeWhile(
     entries,
     ({ tastedOn }) => tastedOn >= startDate,
   ).filter(
-    ({ isExample, createdAt, occasion, location }) =>
-      !isExample &&
-      createdAt >= startTimestamp &&
-      (occasion ?? location) !== null,
+    (entry) =>
+      !entry.isExample &&
+      (entry.occasion ?? entry.location) !== null &&
+      isOngoing(entry, currentTime.getTime()),
   );
   return maxBy(candidates, ({ createdAt }) => Date.parse(createdAt));
 }

@@ -48,7 +48,7 @@ export function EntryFields({
     const shouldFocusName =
       getDrinkValues(form.state.values, category === "flight" ? 0 : null)
         .name === "";
-    if (category === "flight" || previousCategory === "flight")
+    if ((category === "flight") !== (previousCategory === "flight"))
       onSelect({ index: 0, shouldFocusName });
     if (shouldFocusName) nameInputRef.current?.focus();
   }

@@ -12,6 +12,7 @@ import { useAppSelector } from "@/hooks/use-store";
 import { useThemeTokens } from "@/hooks/use-theme-tokens";
 import { formatRelativeDate } from "@/lib/dates";
 import type { EntryFormValues } from "@/lib/form/entry-form";
+import { isOngoing } from "@/lib/form/entry-prefills";
 import { joinParts } from "@/lib/text";
 import type { Entry } from "@/lib/types";
 import { selectToday } from "@/store/clock/clock-slice";
@@ -34,12 +35,16 @@ export function OccasionSection() {
   const { tastedOn, occasion, location } = useEntryValues((values) =>
     pick(values, SUMMARIZED_FIELDS),
   );
+  const isStillOngoing = useAppSelector(
+    ({ clock }) =>
+      ongoingEntry !== undefined && isOngoing(ongoingEntry, clock.timeMs),
+  );
   const hasError = useHasError(form, SUMMARIZED_FIELDS);
   const [isExpanded, setIsExpanded] = useState(false);
   if (hasError && !isExpanded) setIsExpanded(true);
 
   const isBlank = (occasion + location).trim() === "";
-  const offeredEntry = isBlank ? ongoingEntry : undefined;
+  const offeredEntry = isBlank && isStillOngoing ? ongoingEntry : undefined;
   const summary = joinParts([
     `Tasted ${formatRelativeDate(tastedOn, today)}`,
     occasion.trim(),
