@@ -12,10 +12,10 @@ async function openDatabase(testDatabase) {
   return database;
 }
 
-async function restoreDump() {
+async function restoreDump(version = "1.0") {
   const testDatabase = await createTestDatabase();
   testDatabase.sqlite.exec(
-    readFileSync(require.resolve("../fixtures/journal-1.0.sql"), "utf8"),
+    readFileSync(require.resolve(`../fixtures/journal-${version}.sql`), "utf8"),
   );
   return testDatabase;
 }
@@ -83,6 +83,14 @@ describe("a 1.0 database", () => {
     expect(statementIndex).toBeGreaterThan(20);
     expect(readContents()).not.toEqual(expectedContents);
   });
+});
+
+it("opens a 1.1 database with every value", async () => {
+  expect(
+    await readStoredJournal(await openDatabase(await restoreDump("1.1"))),
+  ).toMatchObject(
+    JSON.parse(readFileSync(require.resolve("../fixtures/journal-1.1.json"))),
+  );
 });
 
 it("completes a first launch that failed at any statement", async () => {
