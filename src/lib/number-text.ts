@@ -19,9 +19,11 @@ export function parseWholeNumber(text: string): number | null {
 
 /** Accepts a decimal point or a decimal comma. */
 export function parseDecimal(text: string): number | null {
-  const numberText = normalizeNumberText(text).replace(",", ".");
+  const numberText = normalizeNumberText(text);
   if (numberText === "") return null;
-  return /^(\d+(\.\d*)?|\.\d+)$/.test(numberText) ? Number(numberText) : NaN;
+  return /^[\d.,]+$/.test(numberText)
+    ? Number(numberText.replace(",", "."))
+    : NaN;
 }
 
 export function parseAbv(text: string): number | null {

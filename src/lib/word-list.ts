@@ -33,9 +33,9 @@ export function commitPendingWords(
   field: WordField,
 ): { value: WordListValue; error: string | undefined } {
   const text = [...value.words, value.pendingText].join(",");
-  const candidates = normalizeLine(text.replaceAll("\n", ",").toLowerCase())
+  const candidates = normalizeText(text.toLowerCase())
     .split(SEPARATOR_PATTERN)
-    .map(normalizeText)
+    .map(normalizeLine)
     .filter(Boolean);
   const words: string[] = [];
   const rejectedWords: string[] = [];

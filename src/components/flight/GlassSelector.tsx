@@ -70,8 +70,8 @@ export function GlassSelector({ selectedIndex, onSelect }: GlassSelectorProps) {
         data={positions}
         keyExtractor={String}
         getItemLayout={getItemLayout}
-        initialNumToRender={12}
-        windowSize={3}
+        initialNumToRender={7}
+        windowSize={1.2}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         onLayout={({ nativeEvent }) => setListWidth(nativeEvent.layout.width)}

@@ -6,8 +6,7 @@ import {
   FLIGHT_ITEM_COLUMNS,
 } from "@/lib/csv/export-tables";
 import type { Drink, DrinkField } from "@/lib/drink/drink-fields";
-import { parseDrinkValues } from "@/lib/form/drink-form";
-import { parseDecimal } from "@/lib/number-text";
+import { parseDecimal, parseYear } from "@/lib/number-text";
 import { getHeaderKey } from "./column-fields";
 import { findDateOrders, parseWrittenDate, type DateOrder } from "./parse-date";
 import type { ParsedTable } from "./parse-table";
@@ -103,13 +102,19 @@ export function listExportRows<Name extends ExportTableName>(
 }
 
 export function readExportedDrink(texts: Record<DrinkField, string>): Drink {
-  return parseDrinkValues({
-    ...texts,
-    year: unformatYear(texts.year),
+  const { name, producer, noseNote, palateNote, finishNote } = texts;
+  return {
+    name,
+    producer,
+    noseNote,
+    palateNote,
+    finishNote,
+    year: parseYear(unformatYear(texts.year)),
     nose: parseDecimal(texts.nose),
     palate: parseDecimal(texts.palate),
     finish: parseDecimal(texts.finish),
-  });
+    abv: parseDecimal(texts.abv),
+  };
 }
 
 /** An unreadable date stays as written, so that the content schema rejects it. */

@@ -13,8 +13,8 @@ const MAX_RECORD_COUNT = 1_100_000;
 const HEADER_SEARCH_ROW_COUNT = 30;
 const TOTAL_LABEL_PATTERN = /^\s*(grand |sub)?(totals?|sum|average):?\s*$/i;
 const DELIMITERS = [",", ";", "\t"];
-// A quoted field, or else a line end that is not a bare line feed.
-const LINE_END_PATTERN = /(?<=^|[,;\t\r\n])"[^"]*(?:""[^"]*)*"|\r\n?/g;
+// A quoted field, or else a carriage return that ends a line by itself.
+const LINE_END_PATTERN = /(?<=^|[,;\t\r\n])"[^"]*(?:""[^"]*)*"|\r(?!\n)/g;
 
 /** rowNumber counts from 1 and includes empty rows, as a spreadsheet does. */
 export type TableRow = { rowNumber: number; cells: string[] };
@@ -63,10 +63,12 @@ function assertRowCount(isWithinLimit: boolean) {
 }
 
 function parseFilledRows(originalText: string): TableRow[] {
-  // Papa Parse accepts one kind of line end per file.
-  const text = originalText.replace(LINE_END_PATTERN, (match) =>
-    match[0] === '"' ? match : "\n",
-  );
+  // Papa Parse accepts one kind of line end per file. It splits at line feeds here, and cells are trimmed later.
+  const text = /\r(?!\n)/.test(originalText)
+    ? originalText.replace(LINE_END_PATTERN, (match) =>
+        match === "\r" ? "\n" : match,
+      )
+    : originalText;
   const rows: TableRow[] = [];
   let rowNumber = 0;
   parse<string[]>(text, {
@@ -142,7 +144,9 @@ export function parseTable(text: string): ParsedTable {
       TOTAL_LABEL_PATTERN.test(cells.find(isFilled) ?? "")
     )
       return "A row of totals";
-    return cells.every((cell, index) => cell === headerCells[index])
+    return cells.every(
+      (cell, index) => cell.trim() === headerCells[index]?.trim(),
+    )
       ? "Repeats the header"
       : undefined;
   }

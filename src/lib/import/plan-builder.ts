@@ -2,8 +2,8 @@ import type { z } from "zod";
 import { processInBatches } from "@/lib/batches";
 import { getOrCreate } from "@/lib/memoize";
 import { createBottleContentSchema } from "@/lib/schemas/bottle";
-import { createEntryContentSchema } from "@/lib/schemas/entry";
-import type { JournalRecords } from "@/lib/types";
+import { buildEntry, createEntryContentSchema } from "@/lib/schemas/entry";
+import type { Entry, JournalRecords } from "@/lib/types";
 import { createEmptyPlan, type ImportNotice } from "./import-plan";
 
 const BATCH_SIZE = 1_000;
@@ -20,9 +20,17 @@ export type PlanOptions = {
 
 export type RowReference = { fileName: string; rowNumber: number };
 
+const validatedEntries = new WeakSet<Entry>();
+
+/** Whether a builder made this very object from the content schema's output, so that storing it needs no second pass. */
+export function isValidatedEntry(entry: Entry): boolean {
+  return validatedEntries.has(entry);
+}
+
 /** The plan under construction, and the operations that every kind of table shares. */
 export function createPlanBuilder(options: PlanOptions) {
   const plan = createEmptyPlan(options.journal);
+  const entrySchema = createEntryContentSchema(options.currentTime);
   const noticesByKey = new Map<string, ImportNotice>();
 
   function getNotice(
@@ -44,10 +52,26 @@ export function createPlanBuilder(options: PlanOptions) {
     getNotice("omissions", fileName, reason).rowNumbers.push(rowNumber);
   }
 
+  /** The output of schema; undefined after leaving the row out with the first issue as the reason. */
+  function validateRow<Output>(
+    row: RowReference,
+    schema: z.ZodType<Output>,
+    input: unknown,
+  ): Output | undefined {
+    const result = schema.safeParse(input);
+    if (result.success) return result.data;
+    const [issue] = result.error.issues;
+    // Only the first sentence, so that rows with the same fault share one notice.
+    return omitRow(
+      row,
+      `${String(issue?.path.at(-1))}: ${issue?.message.split(/\.(?: |$)/)[0]}`,
+    );
+  }
+
   return {
     ...options,
     plan,
-    entrySchema: createEntryContentSchema(options.currentTime),
+
     bottleSchema: createBottleContentSchema(options.currentTime),
     omitRow,
     omitColumn: (fileName: string, header: string, reason: string) =>
@@ -56,21 +80,21 @@ export function createPlanBuilder(options: PlanOptions) {
       void getNotice("adjustments", fileName, reason).rowNumbers.push(
         rowNumber,
       ),
-    /** The output of schema; undefined after leaving the row out with the first issue as the reason. */
-    validateRow<Output>(
+    validateRow,
+    /** Undefined after leaving the row out. */
+    createEntry(
       row: RowReference,
-      schema: z.ZodType<Output>,
       input: unknown,
-    ): Output | undefined {
-      const { data, error } = schema.safeParse(input);
-      const [issue] = error?.issues ?? [];
-      // Only the first sentence, so that rows with the same fault share one notice.
-      return issue
-        ? omitRow(
-            row,
-            `${String(issue.path.at(-1) ?? "Value")}: ${issue.message.split(/\.(?: |$)/)[0]}`,
-          )
-        : data;
+      metadata: Pick<Entry, "id" | "createdAt">,
+    ): Entry | undefined {
+      const content = validateRow(row, entrySchema, input);
+      if (!content) return undefined;
+      const entry = Object.assign(
+        buildEntry(metadata.id, content, metadata.createdAt),
+        metadata,
+      );
+      validatedEntries.add(entry);
+      return entry;
     },
     forEachRow<Row>(
       rows: Row[],

@@ -1,5 +1,5 @@
 import { parseWholeNumber, parseYear } from "@/lib/number-text";
-import { buildEntry } from "@/lib/schemas/entry";
+import type { EntryContent } from "@/lib/schemas/entry";
 import { computeOverallScore } from "@/lib/scores";
 import type { Entry } from "@/lib/types";
 import { createGlassReader } from "./export-glasses";
@@ -55,30 +55,30 @@ function readEntry(
 ): Entry | undefined {
   const { texts } = row;
   const isFlight = texts.category === "flight";
-  const metadata = builder.validateRow(row, exportMetadataSchema, texts);
-  const content =
-    metadata &&
-    builder.validateRow(row, builder.entrySchema, {
-      ...texts,
-      ...readExportedDrink(texts),
-      flightCategory: (isFlight && texts.flightCategory) || null,
-      flavors: [texts.flavors],
-      tags: [texts.tags],
-      tastedOn: readExportedDate(
-        texts.tastedOn,
-        row.dateOrder,
-        builder.currentTime,
-      ),
-      bottleId: null,
-      flightItems,
-    });
-  if (!content) return undefined;
-  if (isFlight && computeOverallScore(content) !== null)
+  const drink = readExportedDrink(texts);
+  if (isFlight && computeOverallScore(drink) !== null)
     return builder.omitRow(row, "A flight cannot have scores of its own");
-  return Object.assign(
-    buildEntry(metadata.id, content, metadata.createdAt),
-    metadata,
-  );
+
+  const { category, occasion, location, notes } = texts;
+  const input = {
+    category,
+    occasion,
+    location,
+    notes,
+    flightCategory: (isFlight && texts.flightCategory) || null,
+    flavors: [texts.flavors],
+    tags: [texts.tags],
+    tastedOn: readExportedDate(
+      texts.tastedOn,
+      row.dateOrder,
+      builder.currentTime,
+    ),
+    bottleId: null,
+    flightItems,
+    ...drink,
+  } satisfies Record<keyof EntryContent, unknown>;
+  const metadata = builder.validateRow(row, exportMetadataSchema, texts);
+  return metadata && builder.createEntry(row, input, metadata);
 }
 
 /** Adds the files of the app's own export, whose records match by id. */

@@ -2,7 +2,6 @@ import { countBy } from "es-toolkit/array";
 import { toCalendarDate } from "@/lib/dates";
 import { getOrCreate } from "@/lib/memoize";
 import type { BottleContent } from "@/lib/schemas/bottle";
-import { buildEntry } from "@/lib/schemas/entry";
 import { normalizeText, quoteName } from "@/lib/text";
 import {
   findNewTastings,
@@ -49,20 +48,17 @@ async function planTastings(builder: PlanBuilder, source: MappedTable) {
 
   await forEachNamedRow(builder, source, (reader, row) => {
     const input = readTastingRow(reader, source.mapping);
-    const content = builder.validateRow(row, builder.entrySchema, {
-      ...input,
-      tastedOn: input.tastedOn ?? today,
-    });
-    if (!content) return;
+
     // One millisecond apart, so that the tastings of one day keep the file's order.
     const timestamp = new Date(
       currentTime.getTime() - source.table.rows.length + rows.length,
     ).toISOString();
-    rows.push({
+    const entry = builder.createEntry(
       row,
-      entry: buildEntry(builder.createId(), content, timestamp),
-      isUndated: input.tastedOn === null,
-    });
+      { ...input, tastedOn: input.tastedOn ?? today },
+      { id: builder.createId(), createdAt: timestamp },
+    );
+    if (entry) rows.push({ row, entry, isUndated: input.tastedOn === null });
   });
 
   const newRows = findNewTastings(

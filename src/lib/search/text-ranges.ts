@@ -10,7 +10,7 @@ export type MatchedText = { text: string; ranges: TextRange[] };
 const CLUSTER_PATTERN = /\P{M}?[\p{M}\u1160-\u11ff]+|[^\u0000-\u007f]|'/gu;
 
 const EXCERPT_LEAD_LENGTH = 14;
-const EXCERPT_LENGTH = 90;
+const EXCERPT_LENGTH = 64;
 
 /** Sorts ranges and joins those that overlap or touch. */
 export function mergeRanges(ranges: TextRange[]): TextRange[] {

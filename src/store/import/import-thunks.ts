@@ -4,6 +4,7 @@ import { insertRows } from "@/db/bulk-statements";
 import { insertEntries } from "@/db/entry-repository";
 import { deleteImportedRecords, insertRelations } from "@/db/import-repository";
 import { applyPlan, type CsvImportPlan } from "@/lib/import/import-plan";
+import { isValidatedEntry } from "@/lib/import/plan-builder";
 import { compareDescending } from "@/lib/ordering";
 import { createBottleContentSchema } from "@/lib/schemas/bottle";
 import { createEntryContentSchema } from "@/lib/schemas/entry";
@@ -50,7 +51,9 @@ export function importRecords(
       compareDescending(right.id, left.id),
     );
     for (const batch of chunk(entries, BATCH_SIZE)) {
-      for (const entry of batch) parseInput(entrySchema, entry);
+      for (const entry of batch) {
+        if (!isValidatedEntry(entry)) parseInput(entrySchema, entry);
+      }
       await insertEntries(transaction, batch);
       writtenCount += batch.length;
       onProgress(writtenCount / plan.entries.length);
