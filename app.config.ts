@@ -33,7 +33,7 @@ const config: ExpoConfig = {
   icon: "./assets/images/icon.png",
   ios: {
     bundleIdentifier: applicationId,
-    buildNumber: "1",
+    buildNumber: "2",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
@@ -50,7 +50,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: applicationId,
-    versionCode: 1,
+    versionCode: 2,
     // Lets Google's device backup include the journal.
     allowBackup: true,
     permissions: ["com.android.vending.BILLING"],
