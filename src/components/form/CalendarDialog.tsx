@@ -10,8 +10,8 @@ import { SPACING } from "@/styles/tokens";
 
 registerTranslation("en", en);
 
-// The library's year list can scroll to the selected year only if it is among the first 60 or so.
-const EARLIER_YEAR_COUNT = 40;
+// The library scrolls its year list once, when only the first 30 years are certain to have rendered.
+const EARLIER_YEAR_COUNT = 29;
 
 type CalendarDialogProps = {
   title: string;
