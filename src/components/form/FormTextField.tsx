@@ -6,7 +6,7 @@ import { useBoundField } from "@/hooks/form/use-bound-field";
 export const NOTES_PROPS = {
   label: "Notes",
   multiline: true,
-  style: { minHeight: 108 },
+  style: { minHeight: 88 },
 } as const satisfies TextFieldProps;
 
 /** A TextField bound to the enclosing AppField. */

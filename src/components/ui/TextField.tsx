@@ -52,6 +52,30 @@ export function TextField({
     });
   const message = refusalMessage ?? error;
   const isInvalid = message !== undefined;
+  const outlineStyle = [
+    styles.outline,
+    isFocused && styles.focused,
+    isInvalid && styles.invalid,
+  ];
+  const input = (
+    <TextInput
+      accessibilityLabel={label}
+      accessibilityHint={message}
+      aria-invalid={isInvalid}
+      autoComplete="off"
+      // react-native-web does not implement submitBehavior.
+      blurOnSubmit={props.submitBehavior === "submit" ? false : undefined}
+      placeholderTextColor={colors.placeholder}
+      cursorColor={colors.primary}
+      style={[
+        styles.input,
+        props.multiline ? styles.multiline : outlineStyle,
+        style,
+      ]}
+      {...props}
+      {...inputProps}
+    />
+  );
 
   return (
     <View
@@ -60,25 +84,11 @@ export function TextField({
       style={[styles.container, containerStyle]}
       {...containerProps}
     >
-      <TextInput
-        accessibilityLabel={label}
-        accessibilityHint={message}
-        aria-invalid={isInvalid}
-        autoComplete="off"
-        // react-native-web does not implement submitBehavior.
-        blurOnSubmit={props.submitBehavior === "submit" ? false : undefined}
-        placeholderTextColor={colors.placeholder}
-        cursorColor={colors.primary}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          isFocused && styles.focused,
-          isInvalid && styles.invalid,
-          style,
-        ]}
-        {...props}
-        {...inputProps}
-      />
+      {props.multiline ? (
+        <View style={[outlineStyle, styles.multilineOutline]}>{input}</View>
+      ) : (
+        input
+      )}
       {label !== undefined && (
         <MutedText
           aria-hidden
@@ -101,21 +111,22 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: 48,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+    fontSize: 16,
+    color: colors.onSurface,
+  },
+  outline: {
     borderWidth: 1,
     borderRadius: RADIUS.badge,
     borderColor: colors.outline,
     outlineStyle: "solid",
     outlineWidth: 0,
     outlineColor: colors.primary,
-    fontSize: 16,
-    color: colors.onSurface,
   },
-  multiline: {
-    minHeight: 68,
-    maxHeight: 240,
-    paddingTop: SPACING.md,
-    textAlignVertical: "top",
-  },
+  multiline: { maxHeight: 240, paddingVertical: 2, textAlignVertical: "top" },
+  // On a parent view, because text scrolls through an input's own padding and would run under the label.
+  multilineOutline: { paddingTop: 10, paddingBottom: SPACING.sm },
   focused: { borderColor: colors.primary, outlineWidth: 1 },
   invalid: { borderColor: colors.error, outlineColor: colors.error },
   label: {
